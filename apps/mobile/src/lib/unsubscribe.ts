@@ -1,0 +1,6 @@
+export type Unsubscribe = () => void;
+
+/** Returns a function that calls each of `unsubscribes`, in order. */
+export function combineUnsubscribes(...unsubscribes: Unsubscribe[]): Unsubscribe {
+  return () => unsubscribes.forEach((unsubscribe) => unsubscribe());
+}
