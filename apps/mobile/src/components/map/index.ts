@@ -1,0 +1,2 @@
+export * from './map-screen-layout';
+export type * from './map-view-props';

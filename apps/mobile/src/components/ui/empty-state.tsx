@@ -1,0 +1,39 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Illustration, type IllustrationName } from '@/components/artwork';
+import { Button, type ButtonAction } from './button';
+import { Text } from './text';
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  message?: string;
+  action?: ButtonAction;
+  /** A smaller picture and no padding, for use in a sheet. */
+  compact?: boolean;
+}
+
+export function EmptyState({
+  illustration,
+  title,
+  message,
+  action,
+  compact = false,
+}: EmptyStateProps): ReactNode {
+  return (
+    <View className={`items-center justify-center ${compact ? 'gap-2' : 'grow gap-4 p-6'}`}>
+      <Illustration name={illustration} width={compact ? 140 : 220} />
+      <View className="gap-1 self-stretch">
+        <Text role="heading" variant="title" className="text-center">
+          {title}
+        </Text>
+        {message ? (
+          <Text color="textMuted" className="text-center">
+            {message}
+          </Text>
+        ) : null}
+      </View>
+      {action && <Button className="mt-2 min-w-48 max-w-full" {...action} />}
+    </View>
+  );
+}

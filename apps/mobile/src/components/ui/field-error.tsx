@@ -1,0 +1,17 @@
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Icon } from './icon';
+import { Text } from './text';
+import { useAnnouncement } from './use-announcement';
+
+export function FieldError({ message }: { message: string }): ReactNode {
+  useAnnouncement(message);
+  return (
+    <View className="flex-row gap-1.5">
+      <Icon name="alert-circle" size={17} color="error" />
+      <Text role="alert" variant="caption" color="error" className="shrink">
+        {message}
+      </Text>
+    </View>
+  );
+}

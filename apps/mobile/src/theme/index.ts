@@ -1,0 +1,3 @@
+export * from './colors';
+export * from './shadows';
+export * from './theme-provider';
