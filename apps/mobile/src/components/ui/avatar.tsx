@@ -1,11 +1,9 @@
+import { getNameInitial } from '@tipahiya/shared';
 import { Image } from 'expo-image';
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from './icon';
 import { Text } from './text';
-
-// A letter with its vowel signs, so that an Indic initial stays a whole syllable.
-const INITIAL_PATTERN = /\p{L}\p{M}*/u;
 
 interface AvatarProps {
   name: string;
@@ -16,7 +14,7 @@ interface AvatarProps {
 
 /** The initial lies under the photo, so it shows while the photo loads and when loading fails. */
 export function Avatar({ name, photoUrl, size = 56, accessibilityLabel }: AvatarProps): ReactNode {
-  const initial = INITIAL_PATTERN.exec(name)?.[0].toUpperCase();
+  const initial = getNameInitial(name);
   return (
     <View
       accessible
