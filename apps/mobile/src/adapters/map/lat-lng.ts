@@ -1,0 +1,10 @@
+import type { Coordinates } from '@tipahiya/shared';
+import type { LatLng } from 'react-native-maps';
+
+export function convertToLatLng({ lat, lng }: Coordinates): LatLng {
+  return { latitude: lat, longitude: lng };
+}
+
+export function convertToCoordinates({ latitude, longitude }: LatLng): Coordinates {
+  return { lat: latitude, lng: longitude };
+}
