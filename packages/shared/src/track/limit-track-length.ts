@@ -1,7 +1,8 @@
 import { MAX_TRACK_FIX_COUNT } from '../limits.ts';
 import type { GpsFix } from '../schemas/trip.ts';
+import { sortFixes } from './sampling.ts';
 
-/** Downsamples `track` evenly to at most MAX_TRACK_FIX_COUNT fixes, keeping the first and the last. */
+/** Downsamples `track` evenly to at most MAX_TRACK_FIX_COUNT fixes, keeping the earliest and the latest. */
 export function limitTrackLength(track: readonly GpsFix[]): GpsFix[] {
   if (track.length <= MAX_TRACK_FIX_COUNT) return [...track];
 
@@ -9,5 +10,5 @@ export function limitTrackLength(track: readonly GpsFix[]): GpsFix[] {
   const keptIndexes = new Set(
     Array.from({ length: MAX_TRACK_FIX_COUNT }, (_, index) => Math.round(index * stride)),
   );
-  return track.filter((_, index) => keptIndexes.has(index));
+  return sortFixes(track).filter((_, index) => keptIndexes.has(index));
 }

@@ -1,34 +1,34 @@
-import { HOUR_MS } from '../limits.ts';
+import { MIN_ROUTE_DISTANCE_KM } from '../limits.ts';
 import { calculateDistanceKm } from '../rules/distance.ts';
+import type { Coordinates } from '../schemas/common.ts';
 import type { GpsFix } from '../schemas/trip.ts';
+import { dropInaccurateFixes, trimCoarseEnds } from './accuracy.ts';
+import { dropOutliers } from './outliers.ts';
+import { downsampleFixes, sortFixes } from './sampling.ts';
+import { listSteps } from './steps.ts';
+import { collapseStops } from './stops.ts';
 
-const MAX_ACCURACY_M = 200;
-const MAX_SPEED_KM_PER_HOUR = 160;
-const MIN_STEP_KM = 0.015;
-
+/** Returns the fixes of `track` that are accurate and plausible, in strictly increasing time order. */
 export function selectUsableFixes(track: readonly GpsFix[]): GpsFix[] {
-  const sortedFixes = track
-    .filter((fix) => (fix.accuracyM ?? 0) <= MAX_ACCURACY_M)
-    .sort((first, second) => first.timestampMs - second.timestampMs);
-  const usableFixes: GpsFix[] = [];
-  for (const fix of sortedFixes) {
-    const previousFix = usableFixes.at(-1);
-    const maxStepKm = ((fix.timestampMs - (previousFix?.timestampMs ?? 0)) / HOUR_MS) * MAX_SPEED_KM_PER_HOUR;
-    if (!previousFix || calculateDistanceKm(previousFix, fix) < maxStepKm) usableFixes.push(fix);
-  }
-  return usableFixes;
+  const sortedFixes = sortFixes(dropInaccurateFixes(track));
+  return trimCoarseEnds(dropOutliers(downsampleFixes(sortedFixes)));
 }
 
-/** Returns the distance driven along `track`, unrounded. */
+function hasLeftOrigin([origin, ...points]: readonly Coordinates[]): boolean {
+  return (
+    origin !== undefined &&
+    points.some((point) => calculateDistanceKm(origin, point) >= MIN_ROUTE_DISTANCE_KM)
+  );
+}
+
+/** Returns the length of the path through `usableFixes`. A signal gap counts as a straight line. */
+export function measurePathKm(usableFixes: readonly GpsFix[]): number {
+  const path = collapseStops(usableFixes);
+  if (!hasLeftOrigin(path)) return 0;
+  return listSteps(path).reduce((totalKm, [from, to]) => totalKm + calculateDistanceKm(from, to), 0);
+}
+
+/** Returns the distance driven along `track`, unrounded. The fixes may be repeated and in any order. */
 export function calculateTrackDistanceKm(track: readonly GpsFix[]): number {
-  let distanceKm = 0;
-  let anchorFix: GpsFix | undefined;
-  for (const fix of selectUsableFixes(track)) {
-    anchorFix ??= fix;
-    const stepKm = calculateDistanceKm(anchorFix, fix);
-    if (stepKm <= MIN_STEP_KM) continue;
-    distanceKm += stepKm;
-    anchorFix = fix;
-  }
-  return distanceKm;
+  return measurePathKm(selectUsableFixes(track));
 }
