@@ -10,7 +10,7 @@ export function createParsedStringSchema(
     const result = parse(input);
     if (result.success) return result.value;
     context.addIssue({ code: 'custom', message: result.reason });
-    return z.NEVER;
+    return input;
   });
 }
 
