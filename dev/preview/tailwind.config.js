@@ -1,0 +1,7 @@
+const path = require('node:path');
+const mobileConfig = require('../../apps/mobile/tailwind.config');
+
+module.exports = {
+  ...mobileConfig,
+  content: [...mobileConfig.content, path.join(__dirname, 'src/**/*.tsx')],
+};
