@@ -54,6 +54,11 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, DEVICE_IMPORTS] }] },
   },
   {
+    // NestJS declares the options of NestFactory.create() as a class, and expects an object literal.
+    files: ['apps/api/src/create-server.ts'],
+    rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
+  },
+  {
     files: [...TEST_FILES, ...CONFIG_FILES],
     extends: [typescriptEslint.configs.disableTypeChecked],
     rules: { '@typescript-eslint/explicit-function-return-type': 'off' },

@@ -1,0 +1,67 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '@tipahiya/database';
+import {
+  ApiError,
+  type SetRoleRequest,
+  type User,
+  type VerifyCodeRequest,
+  type VerifyCodeResponse,
+} from '@tipahiya/shared';
+import { DriverAvailabilityService } from '../drivers/driver-availability.service.ts';
+import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
+import { deleteSession, deleteUserSessions, type Session } from '../sessions/sessions.repository.ts';
+import { SessionsService } from '../sessions/sessions.service.ts';
+import { mapUser } from '../users/user.mapper.ts';
+import { findUserByPhone, insertUser, lockUser, updateUser } from '../users/users.repository.ts';
+import { SignInCodesService } from './sign-in-codes.service.ts';
+
+/** A driver has one session at a time, so that two phones never report two positions. */
+@Injectable()
+export class AuthService {
+  constructor(
+    private readonly database: Database,
+    private readonly signInCodesService: SignInCodesService,
+    private readonly sessionsService: SessionsService,
+    private readonly driverAvailabilityService: DriverAvailabilityService,
+    private readonly realtimeGateway: RealtimeGateway,
+  ) {}
+
+  async signIn({ phone, code }: VerifyCodeRequest): Promise<VerifyCodeResponse> {
+    const result = await this.database.runTransaction(async (transaction) => {
+      const isCodeValid = await this.signInCodesService.consumeCode(transaction, phone, code);
+      if (!isCodeValid) return null;
+
+      const user = (await findUserByPhone(transaction, phone)) ?? (await insertUser(transaction, phone));
+      const revokedTokenHashes = user.role === 'driver' ? await deleteUserSessions(transaction, user.id) : [];
+      const token = await this.sessionsService.createSession(transaction, user.id);
+      return { user, token, revokedTokenHashes };
+    });
+    if (!result) throw new ApiError('INVALID_CODE', 'the code is wrong, expired or already used');
+
+    this.realtimeGateway.disconnectSessions(result.revokedTokenHashes);
+    return { token: result.token, user: mapUser(result.user) };
+  }
+
+  async setRole(session: Session, { role, name }: SetRoleRequest): Promise<User> {
+    const user = await this.database.runTransaction(async (transaction) => {
+      const currentUser = await lockUser(transaction, session.userId);
+      return currentUser.role === null
+        ? updateUser(transaction, currentUser.id, { role, name })
+        : currentUser;
+    });
+    if (user.role !== role)
+      throw new ApiError('ROLE_ALREADY_SET', `cannot set role ${role}: the user has the other role`);
+
+    if (role === 'driver') {
+      const revokedTokenHashes = await deleteUserSessions(this.database.executor, user.id, session.tokenHash);
+      this.realtimeGateway.disconnectSessions(revokedTokenHashes);
+    }
+    return mapUser(user);
+  }
+
+  async signOut(session: Session): Promise<void> {
+    if (session.role === 'driver') await this.driverAvailabilityService.setOffline(session.userId);
+    await deleteSession(this.database.executor, session.tokenHash);
+    this.realtimeGateway.disconnectSessions([session.tokenHash]);
+  }
+}

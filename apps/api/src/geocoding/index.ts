@@ -1,0 +1,1 @@
+export { Geocoder } from './geocoder.ts';

@@ -1,0 +1,68 @@
+import {
+  calculateBoundingBox,
+  defineStatement,
+  driverLocations,
+  driverProfiles,
+  IS_ACTIVE_TRIP,
+  listGridCells,
+  trips,
+  type Executor,
+} from '@tipahiya/database';
+import { calculateDistanceKm, type Coordinates, type Mode } from '@tipahiya/shared';
+import { and, between, eq, gt, notExists, sql } from 'drizzle-orm';
+
+export interface NearbyDriver {
+  driverId: string;
+  distanceKm: number;
+}
+
+interface NearbyDriversQuery {
+  pickup: Coordinates;
+  radiusKm: number;
+  mode: Mode;
+  /** A driver whose latest ping is not after this time is left out. */
+  locatedAfter: Date;
+}
+
+const getDriversInBoxStatement = defineStatement((executor) => {
+  const activeTrip = executor
+    .select({ id: trips.id })
+    .from(trips)
+    .where(and(eq(trips.driverId, driverLocations.driverId), IS_ACTIVE_TRIP));
+  return executor
+    .select({ driverId: driverLocations.driverId, lat: driverLocations.lat, lng: driverLocations.lng })
+    .from(driverLocations)
+    .innerJoin(driverProfiles, eq(driverProfiles.userId, driverLocations.driverId))
+    .where(
+      and(
+        sql`${driverLocations.cell} = ANY(${sql.placeholder('cells')})`,
+        between(driverLocations.lat, sql.placeholder('minLat'), sql.placeholder('maxLat')),
+        between(driverLocations.lng, sql.placeholder('minLng'), sql.placeholder('maxLng')),
+        gt(driverLocations.updatedAt, sql.placeholder('locatedAfter')),
+        eq(driverProfiles.mode, sql.placeholder('mode')),
+        // A check constraint guarantees that an online driver is verified.
+        sql`${driverProfiles.online}`,
+        notExists(activeTrip),
+      ),
+    )
+    .prepare('list_drivers_in_box');
+});
+
+/** Returns the online drivers with no trip within `radiusKm` of `pickup`, nearest first. */
+export async function listNearbyDrivers(
+  executor: Executor,
+  query: NearbyDriversQuery,
+): Promise<NearbyDriver[]> {
+  const { pickup, radiusKm, mode, locatedAfter } = query;
+  const box = calculateBoundingBox(pickup, radiusKm);
+  const rows = await getDriversInBoxStatement(executor).execute({
+    ...box,
+    cells: listGridCells(box),
+    mode,
+    locatedAfter,
+  });
+  return rows
+    .map((row) => ({ driverId: row.driverId, distanceKm: calculateDistanceKm(row, pickup) }))
+    .filter((driver) => driver.distanceKm <= radiusKm)
+    .sort((first, second) => first.distanceKm - second.distanceKm);
+}

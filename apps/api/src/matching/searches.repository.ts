@@ -1,0 +1,49 @@
+import {
+  IS_SEARCHING_TRIP,
+  trips,
+  type DriverProfileRow,
+  type Executor,
+  type NewTripRow,
+  type TripRow,
+} from '@tipahiya/database';
+import { and, eq, gt, lte } from 'drizzle-orm';
+import { NEXT_TRIP_VERSION } from '../trips/trips.repository.ts';
+
+/** Returns undefined when the id exists or the rider has an active trip. */
+export async function insertTrip(executor: Executor, trip: NewTripRow): Promise<TripRow | undefined> {
+  const [insertedTrip] = await executor.insert(trips).values(trip).onConflictDoNothing().returning();
+  return insertedTrip;
+}
+
+/** Locks the search whose next round is most overdue, skipping those that another transaction holds. */
+export async function lockDueSearch(transaction: Executor, now: Date): Promise<TripRow | undefined> {
+  const [trip] = await transaction
+    .select()
+    .from(trips)
+    .where(and(IS_SEARCHING_TRIP, lte(trips.nextSearchRoundAt, now)))
+    .orderBy(trips.nextSearchRoundAt)
+    .limit(1)
+    .for('no key update', { skipLocked: true });
+  return trip;
+}
+
+/** Returns false when the trip is no longer searching. Violates a unique index when the driver has an active trip. */
+export async function assignDriver(
+  transaction: Executor,
+  tripId: string,
+  driver: DriverProfileRow,
+  now: Date,
+): Promise<boolean> {
+  const { rowCount } = await transaction
+    .update(trips)
+    .set({
+      status: 'accepted',
+      acceptedAt: now,
+      driverId: driver.userId,
+      vehicleNo: driver.vehicleNo,
+      badgeNo: driver.badgeNo,
+      version: NEXT_TRIP_VERSION,
+    })
+    .where(and(eq(trips.id, tripId), IS_SEARCHING_TRIP, gt(trips.searchExpiresAt, now)));
+  return rowCount === 1;
+}

@@ -1,0 +1,96 @@
+import { Injectable } from '@nestjs/common';
+import { Database, type NewTripRow, type TripRow } from '@tipahiya/database';
+import {
+  ApiError,
+  calculateRouteDistanceKm,
+  isSameAmount,
+  SEARCH_TIMEOUT_MS,
+  type CreateTripRequest,
+  type Trip,
+} from '@tipahiya/shared';
+import { addMilliseconds } from 'date-fns/addMilliseconds';
+import { Clock } from '../common/clock.ts';
+import { mapRouteToColumns } from '../common/route-columns.ts';
+import { assertRouteIsBookable } from '../common/route-validation.ts';
+import { HailPublisher } from '../hails/hail.publisher.ts';
+import { getTipRate } from '../tip-rates/tip-rates.repository.ts';
+import { createTripNotFoundError } from '../trips/trip-assertions.ts';
+import { findTripDetails, getTripDetails } from '../trips/trip-details.repository.ts';
+import { mapTrip } from '../trips/trip.mapper.ts';
+import { TripPublisher } from '../trips/trip.publisher.ts';
+import { runSearchRound } from './search-round.ts';
+import { insertTrip } from './searches.repository.ts';
+
+function buildTripRow(riderId: string, request: CreateTripRequest, tipRate: string, now: Date): NewTripRow {
+  return {
+    id: request.id,
+    riderId,
+    mode: request.mode,
+    ...mapRouteToColumns(request),
+    routeDistanceKm: calculateRouteDistanceKm(request.pickup, request.drop),
+    tipRate,
+    createdAt: now,
+    searchExpiresAt: addMilliseconds(now, SEARCH_TIMEOUT_MS),
+  };
+}
+
+function isSameRequest(trip: TripRow, { mode, pickup, drop }: CreateTripRequest): boolean {
+  return (
+    trip.mode === mode &&
+    trip.pickupLat === pickup.lat &&
+    trip.pickupLng === pickup.lng &&
+    trip.dropLat === drop.lat &&
+    trip.dropLng === drop.lng
+  );
+}
+
+@Injectable()
+export class TripCreationService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly hailPublisher: HailPublisher,
+    private readonly tripPublisher: TripPublisher,
+  ) {}
+
+  /** Creates the trip at the current tip rate, and runs its first search round. */
+  async createTrip(riderId: string, request: CreateTripRequest): Promise<Trip> {
+    assertRouteIsBookable(request.pickup, request.drop);
+
+    const now = this.clock.getCurrentTime();
+    const result = await this.database.runTransaction(async (transaction) => {
+      const tipRate = await getTipRate(transaction, request.mode);
+      const trip = await insertTrip(transaction, buildTripRow(riderId, request, tipRate, now));
+      if (!trip) return null;
+      // Checked after the insert, so that a repeated request still succeeds after a rate change.
+      if (!isSameAmount(tipRate, request.tipRate)) {
+        throw new ApiError(
+          'TIP_RATE_CHANGED',
+          `tipRate is ${request.tipRate}, expected the current rate ${tipRate}`,
+        );
+      }
+      const hailBatch = await runSearchRound(transaction, { trip, previousHails: [], now });
+      return { hailBatch, details: await getTripDetails(transaction, trip.id) };
+    });
+    if (!result) return this.getRepeatedTrip(riderId, request);
+
+    this.hailPublisher.publishHails(result.hailBatch, result.details.trip);
+    this.tripPublisher.publishUpdate(result.details);
+    return mapTrip(result.details, riderId, now);
+  }
+
+  /** After a conflicting insert, returns the trip that the same request created earlier, or throws the conflict. */
+  private async getRepeatedTrip(riderId: string, request: CreateTripRequest): Promise<Trip> {
+    const details = await findTripDetails(this.database.executor, request.id);
+    if (!details)
+      throw new ApiError(
+        'ACTIVE_TRIP_EXISTS',
+        `cannot create trip ${request.id}: the rider has an active trip`,
+      );
+    if (details.trip.riderId !== riderId) throw createTripNotFoundError(request.id);
+    if (!isSameRequest(details.trip, request)) {
+      throw new ApiError('TRIP_ID_IN_USE', `trip ${request.id} exists with another mode, pickup or drop`);
+    }
+    return mapTrip(details, riderId, this.clock.getCurrentTime());
+  }
+}

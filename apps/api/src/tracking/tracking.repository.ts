@@ -1,0 +1,49 @@
+import { IS_ACTIVE_TRIP, trips, type Executor, type TripRow } from '@tipahiya/database';
+import type { Coordinates } from '@tipahiya/shared';
+import { and, eq, not, sql } from 'drizzle-orm';
+
+export interface Ping extends Coordinates {
+  driverId: string;
+  receivedAt: Date;
+}
+
+export type TrackedTrip = Pick<
+  TripRow,
+  'id' | 'riderId' | 'vehicleNo' | 'status' | 'pickupLat' | 'pickupLng' | 'nearbyNotified'
+> & { driverId: string };
+
+/**
+ * Stores one ping per driver, and returns the active trips of those drivers. The rows are written in the order of
+ * their key, so that two concurrent batches cannot deadlock. A ping from a user with no driver profile is dropped.
+ */
+export async function storePings(executor: Executor, pings: Ping[]): Promise<TrackedTrip[]> {
+  const { rows } = await executor.execute<TrackedTrip>(sql`
+    WITH stored AS (
+      INSERT INTO driver_locations (driver_id, lat, lng, updated_at)
+      SELECT pings.* FROM unnest(
+        ${sql.param(pings.map((ping) => ping.driverId))}::uuid[],
+        ${sql.param(pings.map((ping) => ping.lat))}::float8[],
+        ${sql.param(pings.map((ping) => ping.lng))}::float8[],
+        ${sql.param(pings.map((ping) => ping.receivedAt.toISOString()))}::timestamptz[]
+      ) AS pings (driver_id, lat, lng, received_at)
+      JOIN driver_profiles ON driver_profiles.user_id = pings.driver_id
+      ORDER BY pings.driver_id
+      ON CONFLICT (driver_id) DO UPDATE SET lat = excluded.lat, lng = excluded.lng, updated_at = excluded.updated_at
+        WHERE driver_locations.updated_at <= excluded.updated_at
+      RETURNING driver_id
+    )
+    SELECT id, rider_id AS "riderId", driver_id AS "driverId", vehicle_no AS "vehicleNo", status,
+      pickup_lat AS "pickupLat", pickup_lng AS "pickupLng", nearby_notified AS "nearbyNotified"
+    FROM trips JOIN stored USING (driver_id)
+    WHERE ${IS_ACTIVE_TRIP}`);
+  return rows;
+}
+
+/** Returns true for the one caller that sets the flag. */
+export async function markNearbyNotified(executor: Executor, tripId: string): Promise<boolean> {
+  const { rowCount } = await executor
+    .update(trips)
+    .set({ nearbyNotified: true })
+    .where(and(eq(trips.id, tripId), eq(trips.status, 'accepted'), not(trips.nearbyNotified)));
+  return rowCount === 1;
+}

@@ -1,0 +1,73 @@
+import { Inject, Injectable, type OnApplicationShutdown } from '@nestjs/common';
+import { Database } from '@tipahiya/database';
+import {
+  calculateDistanceKm,
+  DRIVER_NEARBY_DISTANCE_KM,
+  type Coordinates,
+  type PingResponse,
+} from '@tipahiya/shared';
+import { Clock } from '../common/clock.ts';
+import { LOGGER, type Logger } from '../common/logger.ts';
+import { HailsService } from '../hails/hails.service.ts';
+import { NotificationsService } from '../notifications/notifications.service.ts';
+import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
+import { findActiveTrip } from '../trips/trips.repository.ts';
+import { PingBatcher, type PingBatch } from './ping-batcher.ts';
+import { markNearbyNotified, storePings, type Ping, type TrackedTrip } from './tracking.repository.ts';
+
+function isNearbyNotificationDue(trip: TrackedTrip, ping: Ping): boolean {
+  if (trip.status !== 'accepted' || trip.nearbyNotified) return false;
+  return calculateDistanceKm(ping, { lat: trip.pickupLat, lng: trip.pickupLng }) <= DRIVER_NEARBY_DISTANCE_KM;
+}
+
+@Injectable()
+export class TrackingService implements OnApplicationShutdown {
+  private readonly batcher = new PingBatcher((batch) => this.processBatch(batch));
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly hailsService: HailsService,
+    private readonly notificationsService: NotificationsService,
+    private readonly realtimeGateway: RealtimeGateway,
+    @Inject(LOGGER) private readonly logger: Logger,
+  ) {}
+
+  /** Resolves when the ping is stored. Its time is the server's, so that a wrong phone clock has no effect. */
+  recordPing(driverId: string, { lat, lng }: Coordinates): Promise<void> {
+    return this.batcher.addPing({ driverId, lat, lng, receivedAt: this.clock.getCurrentTime() });
+  }
+
+  /** For a driver whose socket is down: also returns what the socket would have delivered. */
+  async recordHttpPing(driverId: string, location: Coordinates): Promise<PingResponse> {
+    await this.recordPing(driverId, location);
+    const activeTrip = await findActiveTrip(this.database.executor, driverId);
+    if (activeTrip) return { hails: [], tripVersion: activeTrip.version };
+    return { hails: await this.hailsService.listPendingHails(driverId), tripVersion: null };
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.batcher.waitUntilIdle();
+  }
+
+  private async processBatch(batch: PingBatch): Promise<void> {
+    try {
+      for (const trip of await storePings(this.database.executor, [...batch.values()])) {
+        const ping = batch.get(trip.driverId);
+        if (ping) await this.forwardPingToRider(trip, ping);
+      }
+    } catch (error) {
+      this.logger.error({ error, pingCount: batch.size }, 'ping batch failed');
+      throw error;
+    }
+  }
+
+  private async forwardPingToRider(trip: TrackedTrip, ping: Ping): Promise<void> {
+    const event = { tripId: trip.id, lat: ping.lat, lng: ping.lng, at: ping.receivedAt.toISOString() };
+    this.realtimeGateway.getUserRoom(trip.riderId).emit('driver_ping', event);
+
+    if (isNearbyNotificationDue(trip, ping) && (await markNearbyNotified(this.database.executor, trip.id))) {
+      this.notificationsService.notifyRider(trip, 'within-500m');
+    }
+  }
+}

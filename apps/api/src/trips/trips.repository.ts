@@ -1,0 +1,47 @@
+import { defineStatement, IS_ACTIVE_TRIP, trips, type Executor, type TripRow } from '@tipahiya/database';
+import { and, eq, or, sql } from 'drizzle-orm';
+
+export const NEXT_TRIP_VERSION = sql`${trips.version} + 1`;
+
+const getLockTripStatement = defineStatement((executor) =>
+  executor
+    .select()
+    .from(trips)
+    .where(eq(trips.id, sql.placeholder('tripId')))
+    .for('no key update')
+    .prepare('lock_trip'),
+);
+
+export async function lockTrip(transaction: Executor, tripId: string): Promise<TripRow | undefined> {
+  const [trip] = await getLockTripStatement(transaction).execute({ tripId });
+  return trip;
+}
+
+const getActiveTripStatement = defineStatement((executor) => {
+  const userId = sql.placeholder('userId');
+  return executor
+    .select({ id: trips.id, version: trips.version })
+    .from(trips)
+    .where(and(IS_ACTIVE_TRIP, or(eq(trips.riderId, userId), eq(trips.driverId, userId))))
+    .prepare('find_active_trip');
+});
+
+export async function findActiveTrip(
+  executor: Executor,
+  userId: string,
+): Promise<Pick<TripRow, 'id' | 'version'> | undefined> {
+  const [trip] = await getActiveTripStatement(executor).execute({ userId });
+  return trip;
+}
+
+/** Applies `changes` and increments the version. */
+export async function updateTrip(
+  executor: Executor,
+  tripId: string,
+  changes: Partial<TripRow>,
+): Promise<void> {
+  await executor
+    .update(trips)
+    .set({ ...changes, version: NEXT_TRIP_VERSION })
+    .where(eq(trips.id, tripId));
+}
