@@ -1,0 +1,4 @@
+export * from './databases.ts';
+export * from './fakes/fake-clock.ts';
+export * from './fakes/recording-sms-sender.ts';
+export * from './test-server.ts';
