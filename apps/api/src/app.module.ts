@@ -1,11 +1,13 @@
 import { Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.ts';
 import { DriversModule } from './drivers/drivers.module.ts';
+import { EarningsModule } from './earnings/earnings.module.ts';
 import { FavouritesModule } from './favourites/favourites.module.ts';
 import { GeocodingModule } from './geocoding/geocoding.module.ts';
 import { HailsModule } from './hails/hails.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MatchingModule } from './matching/matching.module.ts';
+import { MeterTariffsModule } from './meter-tariffs/meter-tariffs.module.ts';
 import { RatingsModule } from './ratings/ratings.module.ts';
 import { SchedulerModule } from './scheduler/scheduler.module.ts';
 import { SupportModule } from './support/support.module.ts';
@@ -18,11 +20,13 @@ import { UsersModule } from './users/users.module.ts';
   imports: [
     AuthModule,
     DriversModule,
+    EarningsModule,
     FavouritesModule,
     GeocodingModule,
     HailsModule,
     HealthModule,
     MatchingModule,
+    MeterTariffsModule,
     RatingsModule,
     SchedulerModule,
     SupportModule,
