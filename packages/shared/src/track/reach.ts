@@ -6,8 +6,15 @@ const MAX_SPEED_MPS = 45;
 const MAX_ACCELERATION_MPS2 = 3;
 /** The mean speed assumed where no fix gives evidence of the speed. */
 const CRUISE_SPEED_MPS = 20;
-/** The number of steps on each side of a step that its median speed is taken over. */
-const SPEED_WINDOW_RADIUS = 3;
+/** The median of five steps is unaffected by the jumps to and from an outlier. */
+const SPEED_WINDOW_SIZE = 5;
+
+export interface StepAssessment {
+  /** The part of the step's length that a vehicle can have driven. */
+  plausibleDistanceM: number;
+  /** Whether the step is longer than `plausibleDistanceM`. */
+  isJump: boolean;
+}
 
 function calculateLowerMedian(values: readonly number[]): number {
   const sortedValues = [...values].sort((first, second) => first - second);
@@ -28,21 +35,29 @@ export function calculateReachFromRestM(from: GpsFix, to: GpsFix): number {
   return calculateReachM(calculateElapsedSeconds(from, to), 0, CRUISE_SPEED_MPS);
 }
 
-/** Returns the reach of each step of `sortedFixes`, starting from the median speed of the steps around it. */
-export function calculateStepReachesM(sortedFixes: readonly GpsFix[]): number[] {
-  const steps = listSteps(sortedFixes);
-  const speedsMps = steps.map(
-    ([from, to]) => calculateDistanceM(from, to) / calculateElapsedSeconds(from, to),
-  );
-  return steps.map(([from, to], index) => {
-    const nearbySpeedsMps = speedsMps.slice(
-      Math.max(0, index - SPEED_WINDOW_RADIUS),
-      index + SPEED_WINDOW_RADIUS + 1,
-    );
-    return calculateReachM(
-      calculateElapsedSeconds(from, to),
-      calculateLowerMedian(nearbySpeedsMps),
-      MAX_SPEED_MPS,
-    );
+/** The window is centred on `index`, and shifted at the ends so that it keeps its size. */
+function sliceWindow(speedsMps: readonly number[], index: number): number[] {
+  const centredStartIndex = index - Math.floor(SPEED_WINDOW_SIZE / 2);
+  const startIndex = Math.max(0, Math.min(centredStartIndex, speedsMps.length - SPEED_WINDOW_SIZE));
+  return speedsMps.slice(startIndex, startIndex + SPEED_WINDOW_SIZE);
+}
+
+/** Compares each step of `sortedFixes` with the reach from the median speed around it. */
+export function assessSteps(sortedFixes: readonly GpsFix[]): StepAssessment[] {
+  const steps = listSteps(sortedFixes).map(([from, to]) => ({
+    distanceM: calculateDistanceM(from, to),
+    durationSeconds: calculateElapsedSeconds(from, to),
+    // Network positioning advances in jumps of about its accuracy radius.
+    toleranceM: Math.min(from.accuracyM ?? 0, to.accuracyM ?? 0),
+  }));
+  const speedsMps = steps.map((step) => step.distanceM / step.durationSeconds);
+  return steps.map((step, index) => {
+    const medianSpeedMps = calculateLowerMedian(sliceWindow(speedsMps, index));
+    const reachM = calculateReachM(step.durationSeconds, medianSpeedMps, MAX_SPEED_MPS);
+    const maxDistanceM = Math.max(reachM, step.toleranceM);
+    return {
+      plausibleDistanceM: Math.min(step.distanceM, maxDistanceM),
+      isJump: step.distanceM > maxDistanceM,
+    };
   });
 }

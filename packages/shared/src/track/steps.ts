@@ -5,14 +5,21 @@ import type { GpsFix } from '../schemas/trip.ts';
 
 /** Returns each pair of consecutive points. */
 export function listSteps<Point extends Coordinates>(points: readonly Point[]): [from: Point, to: Point][] {
-  return points.flatMap((from, index): [Point, Point][] => {
-    const to = points[index + 1];
-    return to ? [[from, to]] : [];
-  });
+  const steps: [Point, Point][] = [];
+  let from: Point | undefined;
+  for (const to of points) {
+    if (from) steps.push([from, to]);
+    from = to;
+  }
+  return steps;
 }
 
 export function calculateDistanceM(from: Coordinates, to: Coordinates): number {
   return calculateDistanceKm(from, to) * 1000;
+}
+
+export function sumStepsM(points: readonly Coordinates[]): number {
+  return listSteps(points).reduce((totalM, [from, to]) => totalM + calculateDistanceM(from, to), 0);
 }
 
 export function calculateElapsedSeconds(from: GpsFix, to: GpsFix): number {

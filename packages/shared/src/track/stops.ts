@@ -2,8 +2,8 @@ import type { Coordinates } from '../schemas/common.ts';
 import type { GpsFix } from '../schemas/trip.ts';
 import { calculateDistanceM, calculateElapsedSeconds } from './steps.ts';
 
-/** Three fixes at the nominal interval, less timer jitter. */
-const MIN_STOP_DURATION_SECONDS = 9;
+/** Three nominal fix intervals, less timer jitter. */
+const MIN_STOP_DURATION_SECONDS = 14;
 const MIN_STOP_RADIUS_M = 15;
 const MAX_STOP_RADIUS_M = 40;
 const STOP_RADIUS_PER_ACCURACY = 1.5;

@@ -5,7 +5,8 @@ import type { GpsFix } from '../schemas/trip.ts';
 import { dropInaccurateFixes, trimCoarseEnds } from './accuracy.ts';
 import { dropOutliers } from './outliers.ts';
 import { downsampleFixes, sortFixes } from './sampling.ts';
-import { listSteps } from './steps.ts';
+import { smoothScatter } from './scatter.ts';
+import { sumStepsM } from './steps.ts';
 import { collapseStops } from './stops.ts';
 
 /** Returns the fixes of `track` that are accurate and plausible, in strictly increasing time order. */
@@ -23,9 +24,8 @@ function hasLeftOrigin([origin, ...points]: readonly Coordinates[]): boolean {
 
 /** Returns the length of the path through `usableFixes`. A signal gap counts as a straight line. */
 export function measurePathKm(usableFixes: readonly GpsFix[]): number {
-  const path = collapseStops(usableFixes);
-  if (!hasLeftOrigin(path)) return 0;
-  return listSteps(path).reduce((totalKm, [from, to]) => totalKm + calculateDistanceKm(from, to), 0);
+  const path = collapseStops(smoothScatter(usableFixes));
+  return hasLeftOrigin(path) ? sumStepsM(path) / 1000 : 0;
 }
 
 /** Returns the distance driven along `track`, unrounded. The fixes may be repeated and in any order. */
