@@ -1,7 +1,7 @@
 import { mkdir } from 'node:fs/promises';
 import path from 'node:path';
 import sharp from 'sharp';
-import { LOGO_PATH, LOGO_VIEW_BOX_SIZE } from '../../apps/mobile/src/components/artwork/logo-path.ts';
+import { createLogoTransform, LOGO_PATH } from '../../apps/mobile/src/components/artwork/logo-path.ts';
 import { THEME_COLORS } from '../../apps/mobile/src/theme/colors.ts';
 
 interface IconOptions {
@@ -18,22 +18,20 @@ const { accent, primary, onPrimary } = THEME_COLORS.light;
 // Android masks adaptive and splash icons to a circle of about 61% of their width, and uses only the
 // alpha channel of monochrome and notification icons.
 const ICONS: Record<string, IconOptions> = {
-  'icon.png': { sizePx: 1024, logoScale: 0.74, color: accent, backgroundColor: primary },
-  'adaptive-icon.png': { sizePx: 1024, logoScale: 0.5, color: accent },
-  'monochrome-icon.png': { sizePx: 1024, logoScale: 0.5, color: onPrimary },
-  'splash-icon.png': { sizePx: 1024, logoScale: 0.6, color: accent },
-  'notification-icon.png': { sizePx: 96, logoScale: 1, color: onPrimary },
+  'icon.png': { sizePx: 1024, logoScale: 0.7, color: accent, backgroundColor: primary },
+  'adaptive-icon.png': { sizePx: 1024, logoScale: 0.47, color: accent },
+  'monochrome-icon.png': { sizePx: 1024, logoScale: 0.47, color: onPrimary },
+  'splash-icon.png': { sizePx: 1024, logoScale: 0.52, color: accent },
+  'notification-icon.png': { sizePx: 96, logoScale: 0.92, color: onPrimary },
 };
 
 async function renderIcon(
   fileName: string,
   { sizePx, logoScale, color, backgroundColor }: IconOptions,
 ): Promise<void> {
-  const viewBoxSize = LOGO_VIEW_BOX_SIZE / logoScale;
-  const origin = (LOGO_VIEW_BOX_SIZE - viewBoxSize) / 2;
-  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}"
-    viewBox="${origin} ${origin} ${viewBoxSize} ${viewBoxSize}">
-    <path d="${LOGO_PATH}" fill="${color}" fill-rule="evenodd"/>
+  const transform = createLogoTransform(sizePx, logoScale);
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" width="${sizePx}" height="${sizePx}">
+    <path d="${LOGO_PATH}" fill="${color}" fill-rule="evenodd" transform="${transform}"/>
   </svg>`;
   // Flattening also removes the alpha channel, which the App Store refuses in an icon.
   await sharp(Buffer.from(svg))

@@ -34,7 +34,7 @@ function FavouritesScene(): ReactNode {
   return (
     <G>
       <PalmShape transform="translate(46 137) scale(0.75)" />
-      <Rect x={56} y={92} width={58} height={45} fill={colors.paper} />
+      <Rect transform="translate(56 92)" width={58} height={45} fill={colors.paper} />
       <Path d="M51 93l13-20h42l13 20z" fill={colors.accent} stroke={colors.accent} strokeWidth={3} />
       <Path d="M66 137v-23a8 8 0 0 1 16 0v23z" fill={colors.navy} />
       <Path d="M91 107h14v14H91zM98 107v14" fill={colors.glass} stroke={colors.navy} strokeWidth={1.6} />
@@ -62,7 +62,7 @@ function HistoryScene(): ReactNode {
         strokeWidth={2}
       />
       <Circle cx={89} cy={51} r={5} fill={colors.pickup} />
-      <Rect x={84} y={75} width={10} height={10} rx={2} fill={colors.drop} />
+      <Rect transform="translate(84 75)" width={10} height={10} rx={2} fill={colors.drop} />
       <Path d="M89 61v9M84 97h54" stroke={colors.cabShade} strokeWidth={2} strokeDasharray="2 5" />
       <Path d="M103 51h33M103 80h24M86 110h18" stroke={colors.cabShade} strokeWidth={5} />
       <Circle cx={153} cy={111} r={23} fill={colors.accent} stroke={colors.navy} strokeWidth={5} />
@@ -112,7 +112,7 @@ function ErrorScene(): ReactNode {
     <G>
       {/* Road barrier */}
       <Path d="M62 72v64m-8 0h16M126 64v72m-8 0h16M62 116h64" stroke={colors.navy} strokeWidth={5} />
-      <Rect x={46} y={76} width={96} height={26} rx={5} fill={colors.accent} />
+      <Rect transform="translate(46 76)" width={96} height={26} rx={5} fill={colors.accent} />
       <Path
         d="M54 102l14-26h13l-14 26zM81 102l14-26h13l-14 26zM108 102l14-26h13l-14 26z"
         fill={colors.navy}

@@ -1,21 +1,18 @@
-export const LOGO_VIEW_BOX_SIZE = 96;
-
+const CANOPY =
+  'M11.2 39l1.3-15C13.3 13 20 8 31 8h49c8 0 12.5 2.5 14.8 8q.7 2-1.3 2H42c-5 0-7.5 2.5-7.5 7.5V39z';
+const REAR_WINDOW = 'M22 21h3a4 4 0 0 1 4 4v4a4 4 0 0 1-4 4h-3a4 4 0 0 1-4-4v-4a4 4 0 0 1 4-4z';
 const BODY =
-  'M7 62l1.6-28C9.3 22.5 16 17 27 17h37c6.5 0 10.5 3 12.7 8.5L84 44c2.7 2.7 4 6.5 3.8 11.7A15 15 0 0 0 66.1 67H39.9a15 15 0 0 0-29.8 0C8 66.5 7 65 7 62z';
-const PASSENGER_DOOR = 'M33 27c-3.5 0-5 1.7-5 5v10c0 2 1 3 3 3 5 0 7.5 2 9.5 6l2.5 5c1 2 2 3 4.5 3H51V27z';
-const DRIVER_DOOR = 'M56 27v32h4c2.5 0 3.8-1 4.6-3.3L68 47c.6-1.4 1.5-2 3-2h7l-6-15c-.9-2.2-2.2-3-4.5-3z';
-const REAR_WINDOW = 'M19 28c-2.7 0-4 1.7-4.2 4.5l-.2 4.5c0 1.4.7 2 2 2H20c1.4 0 2-.6 2-2v-7c0-1.4-.6-2-2-2z';
+  'M11 42h23c4 0 6 2 7.5 5l3 7.5c1 2.5 2.5 3.5 5 3.5H59V21h4v27h8q3 0 3 3v7h5c6 0 8.5-6 9.5-14l-5-6H78v-3.5h7.2l4.5 5.5H96l-7.5-19h5l8 18q3.5 5 3.5 12 6 2 9 8l-3.5 2A11.7 11.7 0 0 0 88.3 66H43a12 12 0 0 0-24 0h-5q-4 0-4-4z';
 
 function createWheelPath(centerX: number): string {
-  return `M${centerX} 58a11 11 0 1 0 0 22 11 11 0 0 0 0-22zm0 7a4 4 0 1 1 0 8 4 4 0 0 1 0-8z`;
+  return `M${centerX} 56.5a9.5 9.5 0 1 0 0 19 9.5 9.5 0 0 0 0-19zm0 6a3.5 3.5 0 1 1 0 7 3.5 3.5 0 0 1 0-7z`;
 }
 
 /** An autorickshaw in one colour, for the even-odd fill rule. The app icons are rendered from it too. */
-export const LOGO_PATH = [
-  BODY,
-  PASSENGER_DOOR,
-  DRIVER_DOOR,
-  REAR_WINDOW,
-  createWheelPath(25),
-  createWheelPath(81),
-].join('');
+export const LOGO_PATH = [CANOPY, REAR_WINDOW, BODY, createWheelPath(31), createWheelPath(100)].join('');
+
+/** Returns the SVG transform that centres `LOGO_PATH` in a square and scales it to `widthFraction` of it. */
+export function createLogoTransform(squareSize: number, widthFraction: number): string {
+  const center = squareSize / 2;
+  return `translate(${center} ${center}) scale(${(squareSize * widthFraction) / 104}) translate(-61 -42)`;
+}

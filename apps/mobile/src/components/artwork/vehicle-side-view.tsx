@@ -48,7 +48,7 @@ export function AutoSideShape(): ReactNode {
       />
       <Path d="M10 62h84l-4 4H14q-4 0-4-4z" fill={colors.yellowShade} />
       <Path d="M10.8 46.5h30.4l1 2.5H10.7z" fill={colors.navy} />
-      <Rect x={8.8} y={51} width={3.6} height={7} rx={1.5} fill={colors.drop} />
+      <Rect transform="translate(8.8 51)" width={3.6} height={7} rx={1.5} fill={colors.drop} />
       <Ellipse
         cx={104.3}
         cy={45}
@@ -64,7 +64,7 @@ export function AutoSideShape(): ReactNode {
         fill={colors.navy}
       />
       <Path d="M22 14.5q3.5-2.3 10-2.3h47" stroke={colors.navyHighlight} strokeWidth={1.6} />
-      <Rect x={18} y={22} width={11} height={12} rx={4} fill={colors.glass} />
+      <Rect transform="translate(18 22)" width={11} height={12} rx={4} fill={colors.glass} />
       {/* Wheels, with the single front one under its own mudguard */}
       <Path d="M18.5 66a12.5 13 0 0 1 25 0z" fill={colors.navy} />
       <Wheel centerX={31} />
@@ -96,7 +96,7 @@ function TaxiSideShape(): ReactNode {
       <Path d="M55.5 44.5V63" stroke={colors.tyre} />
       <Path d="M4 63h9M107 63h9.5" stroke={colors.cabShade} strokeWidth={3.6} />
       <Ellipse cx={113.5} cy={51} rx={2.3} ry={3.5} fill={colors.yellowHighlight} />
-      <Rect x={4} y={46.5} width={3.4} height={7} rx={1.5} fill={colors.drop} />
+      <Rect transform="translate(4 46.5)" width={3.4} height={7} rx={1.5} fill={colors.drop} />
       <Path
         d="M16.5 66a11.5 11.5 0 0 1 23 0M80.5 66a11.5 11.5 0 0 1 23 0"
         fill={colors.tyre}

@@ -29,7 +29,7 @@ function AutoTopShape(): ReactNode {
   return (
     <G>
       <Path d={AUTO_OUTLINE} stroke={colors.shadow} strokeWidth={5} />
-      <Rect x={-2.5} y={-22.5} width={5} height={8} rx={2.5} fill={colors.navy} />
+      <Rect transform="translate(-2.5 -22.5)" width={5} height={8} rx={2.5} fill={colors.navy} />
       <Path d="M-12.5-11.5l4 1.5M12.5-11.5l-4 1.5" stroke={colors.navy} strokeWidth={2} />
       <Path d={AUTO_OUTLINE} fill={colors.accent} stroke={colors.yellowShade} strokeWidth={0.8} />
       <Path d="M-6-12.5q6-3 12 0L7.5-7h-15z" fill={colors.glass} stroke={colors.navy} strokeWidth={0.8} />
@@ -54,7 +54,7 @@ function CarTopShape({ isTaxi }: { isTaxi: boolean }): ReactNode {
         fill={isTaxi ? colors.accent : colors.white}
         stroke={isTaxi ? colors.accent : colors.white}
       />
-      {isTaxi && <Rect x={-4} y={0} width={8} height={3.4} rx={1} fill={colors.tyre} />}
+      {isTaxi && <Rect transform="translate(-4 0)" width={8} height={3.4} rx={1} fill={colors.tyre} />}
       <Path d="M-7.8-18l2.8-1.2M7.8-18 5-19.2" stroke={colors.accent} strokeWidth={1.8} />
       <Path d="M-8 19.3l3 .7M8 19.3l-3 .7" stroke={colors.drop} strokeWidth={1.6} />
     </G>

@@ -10,9 +10,9 @@ export function WelcomeIllustration(): ReactNode {
   return (
     <ArtworkCanvas width="100%" viewBoxWidth={320} viewBoxHeight={180}>
       <Rect width={320} height={180} rx={20} fill={colors.primarySurface} />
-      <Circle cx={150} cy={50} r={25} fill={colors.yellowHighlight} />
+      <Circle cx={152} cy={31} r={17} fill={colors.yellowHighlight} />
       <CloudShape transform="translate(40 32) scale(0.9)" />
-      <CloudShape transform="translate(180 42)" />
+      <CloudShape transform="translate(174 44)" />
       <SkylineShape transform="translate(0 146)" />
       <PalmShape transform="translate(292 146) scale(0.95 1.1)" />
       <Path d="M0 146h320v14a20 20 0 0 1-20 20H20a20 20 0 0 1-20-20z" fill={colors.road} />

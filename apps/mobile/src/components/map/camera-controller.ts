@@ -48,7 +48,7 @@ function hasFocusChanged(previous: MapViewProps, next: MapViewProps): boolean {
 export class CameraController {
   private props: MapViewProps | undefined;
   private size: MapSize | undefined;
-  private fittedCamera: MapCamera | undefined;
+  private lastFit: { key: string; center: Coordinates } | undefined;
   /** Where the camera was when `centerPin.onMoveEnd` was last called. */
   private pinCamera: MapCamera | undefined;
   private isSuspended = false;
@@ -104,11 +104,13 @@ export class CameraController {
     if (!this.props || !this.size) return;
     const camera = fitCamera(listCameraPoints(this.props), this.size, this.props.padding);
     if (!camera) return;
-    if (!this.isSuspended && JSON.stringify(camera) === JSON.stringify(this.fittedCamera)) return;
+    // The padding is part of the key, because Android cancels a running animation when it changes.
+    const fitKey = JSON.stringify([camera, this.props.padding]);
+    if (!this.isSuspended && fitKey === this.lastFit?.key) return;
 
-    const isNearby = isWithinDistance(this.fittedCamera?.center, camera.center, MAX_ANIMATED_DISTANCE_KM);
+    const isNearby = isWithinDistance(this.lastFit?.center, camera.center, MAX_ANIMATED_DISTANCE_KM);
     this.isSuspended = false;
-    this.fittedCamera = camera;
+    this.lastFit = { key: fitKey, center: camera.center };
     this.moveCamera(camera, isNearby ? durationMs : 0);
   }
 }

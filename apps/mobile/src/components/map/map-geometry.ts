@@ -20,8 +20,9 @@ export interface MapCamera {
 export const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 export const STREET_ZOOM = 16;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
-// Room around the outermost points for their markers.
-const FIT_MARGIN = 52;
+// Room around the outermost points: for the buttons that float at the sides, and for a pin's height.
+const HORIZONTAL_FIT_MARGIN = 80;
+const VERTICAL_FIT_MARGIN = 48;
 const MIN_FIT_LENGTH = 40;
 
 function convertToDegrees(radians: number): number {
@@ -49,10 +50,10 @@ export function calculateHeadingDegrees(from: Coordinates, to: Coordinates): num
   return (convertToDegrees(Math.atan2(end.x - start.x, start.y - end.y)) + 360) % 360;
 }
 
-function fitAxis(values: number[], viewportLength: number): { center: number; zoom: number } {
+function fitAxis(values: number[], viewportLength: number, margin: number): { center: number; zoom: number } {
   const min = Math.min(...values);
   const max = Math.max(...values);
-  const availableLength = Math.max(viewportLength - 2 * FIT_MARGIN, MIN_FIT_LENGTH);
+  const availableLength = Math.max(viewportLength - 2 * margin, MIN_FIT_LENGTH);
   return { center: (min + max) / 2, zoom: Math.log2(availableLength / ((max - min) * WORLD_SIZE_AT_ZOOM_0)) };
 }
 
@@ -67,10 +68,12 @@ export function fitCamera(
   const horizontalFit = fitAxis(
     projectedPoints.map(({ x }) => x),
     size.width,
+    HORIZONTAL_FIT_MARGIN,
   );
   const verticalFit = fitAxis(
     projectedPoints.map(({ y }) => y),
     size.height - padding.top - padding.bottom,
+    VERTICAL_FIT_MARGIN,
   );
   return {
     center: unprojectPoint({ x: horizontalFit.center, y: verticalFit.center }),

@@ -59,10 +59,9 @@ export function RoutePin({ kind }: { kind: RoutePointKind }): ReactNode {
   return (
     <Svg width={PIN_WIDTH} height={PIN_HEIGHT}>
       <Ellipse cx={16} cy={PIN_TIP_Y} rx={7} ry={3.5} fill={colors[kind]} opacity={0.35} />
-      <Rect x={14.5} y={26} width={3} height={17} rx={1.5} fill={colors.text} />
+      <Rect transform="translate(14.5 26)" width={3} height={17} rx={1.5} fill={colors.text} />
       <Rect
-        x={3}
-        y={2}
+        transform="translate(3 2)"
         width={26}
         height={26}
         rx={isRound ? 13 : 6}
@@ -70,7 +69,13 @@ export function RoutePin({ kind }: { kind: RoutePointKind }): ReactNode {
         stroke={colors.markerOutline}
         strokeWidth={2.5}
       />
-      <Rect x={12} y={11} width={8} height={8} rx={isRound ? 4 : 1} fill={colors.markerOutline} />
+      <Rect
+        transform="translate(12 11)"
+        width={8}
+        height={8}
+        rx={isRound ? 4 : 1}
+        fill={colors.markerOutline}
+      />
     </Svg>
   );
 }

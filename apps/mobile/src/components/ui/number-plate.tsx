@@ -2,9 +2,9 @@ import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from './text';
 
-/** Separates runs of letters and digits: KA01AB1234 becomes KA 01 AB 1234. */
+/** Groups KA01AB1234 as KA 01 AB 1234, and KA011234, which has no series, as KA 01 1234. */
 export function formatVehicleNo(vehicleNo: string): string {
-  return vehicleNo.match(/[A-Z]+|\d+/g)?.join(' ') ?? vehicleNo;
+  return vehicleNo.match(/[A-Z]+|\d+(?=\d{4})|\d+/g)?.join(' ') ?? vehicleNo;
 }
 
 interface NumberPlateProps {

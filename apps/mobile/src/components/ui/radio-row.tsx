@@ -25,7 +25,7 @@ export function RadioRow({
   accessibilityLabel = formatRowLabel({ title, subtitle }),
   className = '',
 }: RadioRowProps): ReactNode {
-  const stateClassName = selected ? 'border-primary bg-surface-muted' : 'border-border bg-surface';
+  const stateClassName = selected ? 'border-primary bg-primary-surface' : 'border-border bg-surface';
   return (
     <Pressable
       role="radio"

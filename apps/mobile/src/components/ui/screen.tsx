@@ -6,6 +6,9 @@ import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Text } from './text';
 
+// A longer title is set smaller, because the header does not scroll.
+const LONG_TITLE_LENGTH = 22;
+
 interface HeaderProps {
   title?: string;
   back?: ButtonAction;
@@ -59,7 +62,11 @@ function Header({ title, back, headerRight }: HeaderProps): ReactNode {
       {back && <IconButton variant="header" icon="chevron-back" {...back} />}
       <View className="flex-1 px-1">
         {title ? (
-          <Text role="heading" variant="title" maxFontSizeMultiplier={1.2}>
+          <Text
+            role="heading"
+            variant={title.length > LONG_TITLE_LENGTH ? 'subtitle' : 'title'}
+            maxFontSizeMultiplier={1.2}
+          >
             {title}
           </Text>
         ) : null}
