@@ -1,4 +1,4 @@
-import { Clock, type StopTask } from '@tipahiya/api';
+import type { Clock, StopTask } from '@tipahiya/api';
 
 interface RepeatingTask {
   run: () => Promise<void>;
@@ -7,12 +7,10 @@ interface RepeatingTask {
 }
 
 /** A clock that stands still until a test advances it. */
-export class FakeClock extends Clock {
+export class FakeClock implements Clock {
   private readonly tasks = new Set<RepeatingTask>();
 
-  constructor(private timeMs = Date.now()) {
-    super();
-  }
+  constructor(private timeMs = Date.now()) {}
 
   getCurrentTime(): Date {
     return new Date(this.timeMs);

@@ -1,0 +1,2 @@
+export * from './in-memory-server.ts';
+export type { InProcessRealtimeClient } from './realtime/in-process-realtime-client.ts';
