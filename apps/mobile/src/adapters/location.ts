@@ -1,0 +1,43 @@
+import { SECOND_MS, TRIP_PING_INTERVAL_MS, type GpsFix } from '@tipahiya/shared';
+import * as Location from 'expo-location';
+import type { ForegroundLocation } from '@/device/location';
+import { convertToPermissionStatus } from './permission';
+
+export const TRACKING_OPTIONS: Location.LocationOptions = {
+  accuracy: Location.Accuracy.High,
+  // Android only: iOS reports about one fix a second.
+  timeInterval: TRIP_PING_INTERVAL_MS,
+  // Accuracy.High implies a 50 m filter, with which a parked driver would get no fixes.
+  distanceInterval: 0,
+};
+
+const RECENT_FIX_OPTIONS: Location.LocationLastKnownOptions = {
+  maxAge: 30 * SECOND_MS,
+  requiredAccuracy: 50,
+};
+
+export function convertToGpsFix({ coords, timestamp }: Location.LocationObject): GpsFix {
+  // iOS reports a negative accuracy when it has none.
+  const accuracyM = coords.accuracy !== null && coords.accuracy >= 0 ? coords.accuracy : undefined;
+  return { timestampMs: Math.round(timestamp), lat: coords.latitude, lng: coords.longitude, accuracyM };
+}
+
+export const location: ForegroundLocation = {
+  getPermission: () => Location.getForegroundPermissionsAsync().then(convertToPermissionStatus),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertToPermissionStatus),
+  hasServicesEnabled: Location.hasServicesEnabledAsync,
+
+  async getCurrentFix() {
+    const position =
+      (await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS)) ??
+      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+    return convertToGpsFix(position);
+  },
+
+  async watchFixes(listener) {
+    const subscription = await Location.watchPositionAsync(TRACKING_OPTIONS, (position) =>
+      listener(convertToGpsFix(position)),
+    );
+    return () => subscription.remove();
+  },
+};

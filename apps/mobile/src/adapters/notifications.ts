@@ -1,0 +1,66 @@
+import { SECOND_MS } from '@tipahiya/shared';
+import * as Notifications from 'expo-notifications';
+import type { LocalNotification, LocalNotifications } from '@/device/notifications';
+import { convertToPermissionStatus } from './permission';
+
+const ANDROID_IMPORTANCE = {
+  high: Notifications.AndroidImportance.HIGH,
+  max: Notifications.AndroidImportance.MAX,
+};
+
+const FOREGROUND_BEHAVIOUR: Notifications.NotificationBehavior = {
+  shouldShowBanner: true,
+  shouldShowList: true,
+  shouldPlaySound: true,
+  shouldSetBadge: false,
+};
+
+async function postNotification(
+  { id, title, body }: LocalNotification,
+  trigger: Notifications.NotificationTriggerInput,
+): Promise<void> {
+  await Notifications.scheduleNotificationAsync({
+    identifier: id,
+    content: { title, body, sound: true },
+    trigger,
+  });
+}
+
+export function createLocalNotifications(): LocalNotifications {
+  // Without a handler, a notification posted while the app is in the foreground is discarded.
+  Notifications.setNotificationHandler({ handleNotification: () => Promise.resolve(FOREGROUND_BEHAVIOUR) });
+
+  return {
+    getPermission: () => Notifications.getPermissionsAsync().then(convertToPermissionStatus),
+    requestPermission: () => Notifications.requestPermissionsAsync().then(convertToPermissionStatus),
+
+    async setChannel({ id, name, importance }) {
+      await Notifications.setNotificationChannelAsync(id, {
+        name,
+        importance: ANDROID_IMPORTANCE[importance],
+        enableVibrate: true,
+      });
+    },
+
+    show: (notification) => postNotification(notification, { channelId: notification.channelId }),
+
+    schedule: (notification, delayMs) =>
+      postNotification(notification, {
+        type: Notifications.SchedulableTriggerInputTypes.TIME_INTERVAL,
+        channelId: notification.channelId,
+        seconds: Math.ceil(delayMs / SECOND_MS),
+      }),
+
+    async dismiss(notificationId) {
+      await Notifications.cancelScheduledNotificationAsync(notificationId);
+      await Notifications.dismissNotificationAsync(notificationId);
+    },
+
+    onTap(listener) {
+      const subscription = Notifications.addNotificationResponseReceivedListener((response) =>
+        listener(response.notification.request.identifier),
+      );
+      return () => subscription.remove();
+    },
+  };
+}

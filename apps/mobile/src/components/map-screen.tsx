@@ -1,0 +1,38 @@
+import { DrawerActions, useNavigation } from '@react-navigation/native';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { MapScreenLayout, type MapScreenLayoutProps } from '@/components/map';
+import { IconButton } from '@/components/ui';
+import { useDependencies } from '@/hooks/use-services';
+import { OfflineBanner } from './connection-status';
+
+interface MapScreenProps extends Omit<MapScreenLayoutProps, 'MapView' | 'topLeft'> {
+  /** Replaces the drawer button with a back button. */
+  onBack?: () => void;
+}
+
+/** A map under a sheet, with the drawer button and the offline banner. */
+export function MapScreen({ onBack, banner, ...layoutProps }: MapScreenProps): ReactNode {
+  const { t } = useTranslation();
+  const { MapView } = useDependencies();
+  const navigation = useNavigation();
+
+  const topLeft = onBack ? (
+    <IconButton variant="map" icon="chevron-back" label={t('common.back')} onPress={onBack} />
+  ) : (
+    <IconButton
+      variant="map"
+      icon="menu"
+      label={t('common.openMenu')}
+      onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
+    />
+  );
+  const banners = (
+    <>
+      <OfflineBanner />
+      {banner}
+    </>
+  );
+
+  return <MapScreenLayout MapView={MapView} topLeft={topLeft} banner={banners} {...layoutProps} />;
+}

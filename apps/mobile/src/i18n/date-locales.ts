@@ -1,0 +1,36 @@
+import type { Locale } from 'date-fns';
+import { enIN } from 'date-fns/locale/en-IN';
+import { hi } from 'date-fns/locale/hi';
+import { kn } from 'date-fns/locale/kn';
+import { ta } from 'date-fns/locale/ta';
+import { te } from 'date-fns/locale/te';
+import type { Language } from './languages';
+
+const MARATHI_MONTHS = [
+  'जाने',
+  'फेब्रु',
+  'मार्च',
+  'एप्रि',
+  'मे',
+  'जून',
+  'जुलै',
+  'ऑग',
+  'सप्टें',
+  'ऑक्टो',
+  'नोव्हें',
+  'डिसें',
+] as const;
+const MARATHI_WEEKDAYS = ['रवि', 'सोम', 'मंगळ', 'बुध', 'गुरु', 'शुक्र', 'शनि'] as const;
+
+/** date-fns has no Marathi locale. This one has the abbreviated names that `formatDate` uses. */
+const mr: Locale = {
+  ...enIN,
+  code: 'mr',
+  localize: {
+    ...enIN.localize,
+    month: (monthIndex) => MARATHI_MONTHS[monthIndex],
+    day: (dayIndex) => MARATHI_WEEKDAYS[dayIndex],
+  },
+};
+
+export const DATE_LOCALES: Record<Language, Locale> = { en: enIN, hi, kn, mr, ta, te };

@@ -1,0 +1,3 @@
+export const rider = {
+  drawer: { home: 'Book a ride' },
+};
