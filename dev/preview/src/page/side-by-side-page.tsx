@@ -43,9 +43,7 @@ function PhoneFrame({ role }: { role: Role }): ReactNode {
         />
       </div>
       <figcaption className="text-center">
-        <p className="font-semibold">
-          {ROLE_TITLES[role]} · {name}
-        </p>
+        <p className="font-semibold">{name}</p>
         <p className="text-text-muted">
           Number <b className="select-all text-text">{phone.replace(/^\+91/, '')}</b>, code{' '}
           <b className="select-all text-text">{TEST_LOGINS.code}</b>
