@@ -9,6 +9,7 @@ import type { Config } from './common/config.ts';
 import { createValidationError } from './common/error-mapping.ts';
 import { registerHttpMiddleware } from './common/http-middleware.ts';
 import { createLogger, createNestLogger } from './common/logger.ts';
+import { RedisSocketIoAdapter } from './realtime/redis-socket-io.adapter.ts';
 import { SocketIoAdapter } from './realtime/socket-io.adapter.ts';
 import type { ServerAdapters } from './server-adapters.ts';
 
@@ -30,6 +31,8 @@ export async function createServer(config: Config, adapters: ServerAdapters): Pr
   registerHttpMiddleware(app, logger);
   app.useGlobalPipes(new StandardSchemaValidationPipe({ exceptionFactory: createValidationError }));
   app.useGlobalFilters(new ApiExceptionFilter(logger));
-  app.useWebSocketAdapter(new SocketIoAdapter(app));
+  app.useWebSocketAdapter(
+    config.REDIS_URL ? new RedisSocketIoAdapter(app, config.REDIS_URL, logger) : new SocketIoAdapter(app),
+  );
   return app;
 }

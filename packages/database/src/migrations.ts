@@ -1,4 +1,6 @@
 import { fileURLToPath } from 'node:url';
+import { sql } from 'drizzle-orm';
+import { readMigrationFiles } from 'drizzle-orm/migrator';
 import { migrate } from 'drizzle-orm/node-postgres/migrator';
 import { createExecutor, type Database } from './database.ts';
 
@@ -14,4 +16,13 @@ export async function applyMigrations(database: Database): Promise<void> {
     // Destroying the connection releases the advisory lock.
     client.release(true);
   }
+}
+
+export async function countPendingMigrations({ executor }: Database): Promise<number> {
+  const migrationCount = readMigrationFiles({ migrationsFolder: MIGRATIONS_DIRECTORY }).length;
+  const { rowCount: journalTableCount } = await executor.execute(
+    sql`SELECT FROM pg_tables WHERE tablename = '__drizzle_migrations'`,
+  );
+  if (journalTableCount === 0) return migrationCount;
+  return migrationCount - (await executor.$count(sql`drizzle.__drizzle_migrations`));
 }

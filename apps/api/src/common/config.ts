@@ -4,6 +4,15 @@ const portSchema = z.coerce.number().int().min(0).max(65_535);
 const countSchema = z.coerce.number().int().min(0).max(1_000_000_000);
 const dltIdSchema = z.string().regex(/^\d+$/, 'expected digits only').optional();
 
+const proxySchema = z.union(
+  [z.literal('loopback'), z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()],
+  'expected "loopback", an IP address or a CIDR range',
+);
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.trim().split(/[\s,]+/))
+  .pipe(z.array(proxySchema));
+
 const databaseConfigSchema = z.object({
   DATABASE_URL: z
     .string()
@@ -15,7 +24,7 @@ const configSchema = databaseConfigSchema.extend({
   SMS_GATEWAY_URL: z.url({ protocol: /^https?$/, error: "expected Kannel's http(s) sendsms URL" }),
   HOST: z.string().default('127.0.0.1'),
   PORT: portSchema.default(3000),
-  TRUSTED_PROXIES: z.string().default('loopback'),
+  TRUSTED_PROXIES: proxyListSchema.default(['loopback']),
   DATABASE_POOL_SIZE: countSchema.min(2).default(10),
   REDIS_URL: z.url({ protocol: /^rediss?$/, error: 'expected redis://host:port' }).optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
@@ -52,7 +61,7 @@ function parseSettings<Settings>(schema: z.ZodType<Settings>, environment: Envir
   if (result.success) return result.data;
 
   const lines = result.error.issues.map((issue) => {
-    const name = issue.path.join('.');
+    const name = String(issue.path[0]);
     return name in settings ? `setting ${name} is invalid: ${issue.message}` : `setting ${name} is required`;
   });
   throw new StartupError(lines.join('\n'));

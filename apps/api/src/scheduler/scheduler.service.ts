@@ -4,6 +4,7 @@ import { MINUTE_MS, SECOND_MS } from '@tipahiya/shared';
 import { Clock, type StopTask } from '../common/clock.ts';
 import { LOGGER, type Logger } from '../common/logger.ts';
 import { SearchRoundsService } from '../matching/search-rounds.service.ts';
+import { ProcessLockService } from '../realtime/process-lock.service.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
 import { SystemCancellationService } from '../trips/system-cancellation.service.ts';
 import { OutboxService } from './outbox.service.ts';
@@ -21,6 +22,7 @@ export class SchedulerService implements OnApplicationBootstrap, OnModuleDestroy
     private readonly systemCancellationService: SystemCancellationService,
     private readonly outboxService: OutboxService,
     private readonly realtimeGateway: RealtimeGateway,
+    private readonly processLockService: ProcessLockService,
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
@@ -31,6 +33,7 @@ export class SchedulerService implements OnApplicationBootstrap, OnModuleDestroy
     );
     this.scheduleJob('outbox', SECOND_MS, () => this.outboxService.publishPendingEvents());
     this.scheduleJob('session check', 30 * SECOND_MS, () => this.realtimeGateway.disconnectEndedSessions());
+    this.scheduleJob('process lock', SECOND_MS, () => this.processLockService.ensureLock());
     this.scheduleJob('retention', MINUTE_MS, () =>
       deleteExpiredRows(this.database.executor, this.clock.getCurrentTime()),
     );
