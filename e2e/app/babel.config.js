@@ -1,0 +1,1 @@
+module.exports = require('@tipahiya/mobile/babel.config');

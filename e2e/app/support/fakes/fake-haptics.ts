@@ -1,0 +1,5 @@
+import type { Haptics } from '@/device/haptics';
+
+export class FakeHaptics implements Haptics {
+  play = jest.fn();
+}

@@ -1,0 +1,29 @@
+import { waitFor } from '@testing-library/react-native';
+import { writeStoredSession } from '@/services/stored-session';
+import type { TestAccount } from './accounts';
+import type { TestServer } from './servers/test-server';
+import { installApp, type TestApp } from './test-app';
+import type { TestDevice } from './test-device';
+
+/** Resolves when the app is connected for events and has no request in flight. */
+export async function waitUntilSynchronised(app: TestApp) {
+  await waitFor(() => {
+    expect(app.services.dependencies.realtimeClient.isConnected()).toBe(true);
+    expect(app.services.queryClient.isFetching()).toBe(0);
+  });
+}
+
+/** Opens the app on a new phone, signed in as `account` if one is given. */
+export async function launchApp(
+  server: TestServer,
+  account?: TestAccount,
+  prepareDevice?: (device: TestDevice) => void,
+) {
+  const app = await installApp(server);
+  if (account)
+    await writeStoredSession(app.device.secureStorage, { token: account.token, user: account.user });
+  prepareDevice?.(app.device);
+  await app.launch();
+  if (account && app.proxy.isServerReachable) await waitUntilSynchronised(app);
+  return app;
+}

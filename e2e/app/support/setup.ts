@@ -1,0 +1,7 @@
+import { configure } from '@testing-library/react-native';
+
+configure({ asyncUtilTimeout: 10_000 });
+
+// Replies and events from a running server update the app at any time, so they cannot be wrapped in act().
+// React schedules those updates as it does on a phone, and tests wait for the result.
+Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
