@@ -1,11 +1,15 @@
 import type { ReactNode } from 'react';
-import { Pressable } from 'react-native';
+import { Pressable, useWindowDimensions } from 'react-native';
 import { Icon } from './icon';
 import { formatRowLabel, RowText, type RowTextProps } from './row-text';
+
+// Above this font scale the text needs the picture's width, or its words would break.
+const MAX_FONT_SCALE_WITH_LEADING = 1.5;
 
 interface RadioRowProps extends RowTextProps {
   selected: boolean;
   onPress: () => void;
+  /** A decorative picture. */
   leading?: ReactNode;
   /** Replaces the radio mark. Repeat its text in `accessibilityLabel`. */
   trailing?: ReactNode;
@@ -25,6 +29,7 @@ export function RadioRow({
   accessibilityLabel = formatRowLabel({ title, subtitle }),
   className = '',
 }: RadioRowProps): ReactNode {
+  const { fontScale } = useWindowDimensions();
   const stateClassName = selected ? 'border-primary bg-primary-surface' : 'border-border bg-surface';
   return (
     <Pressable
@@ -35,7 +40,7 @@ export function RadioRow({
       onPress={() => onPress()}
       className={`min-h-14 flex-row items-center gap-3 rounded-card border-[1.5px] px-3.5 py-2 active:opacity-70 ${stateClassName} ${disabled ? 'opacity-60' : ''} ${className}`}
     >
-      {leading}
+      {fontScale <= MAX_FONT_SCALE_WITH_LEADING && leading}
       <RowText title={title} subtitle={subtitle} />
       {trailing ?? (
         <Icon

@@ -4,6 +4,9 @@ import { useThemeColors } from '@/theme';
 import { FieldError } from './field-error';
 import { Text } from './text';
 
+// At this scale a prefix and a ten-digit number still fit a 320 dp screen.
+const MAX_FONT_SCALE = 1.6;
+
 export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'style'> {
   label: string;
   /** Leaves `label` to screen readers, for a search field whose placeholder says the same. */
@@ -48,13 +51,15 @@ export function TextField({
         {leading && <View className="pl-3.5">{leading}</View>}
         {prefix !== undefined && (
           <View className="border-r border-disabled px-3.5">
-            <Text variant="subtitle">{prefix}</Text>
+            <Text variant="subtitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+              {prefix}
+            </Text>
           </View>
         )}
         <TextInput
           aria-label={label}
           accessibilityHint={error ?? hint}
-          maxFontSizeMultiplier={1.8}
+          maxFontSizeMultiplier={MAX_FONT_SCALE}
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
