@@ -13,6 +13,11 @@ const PRESSABLE_ROLE_PATTERN = /^(button|radio|menuitem|link|tab)$/;
 
 const installedApps = new Set<TestApp>();
 
+/** The drawer reacts to a change one frame later, and then updates the navigation state again. */
+function waitForAnimationFrame() {
+  return new Promise((resolve) => requestAnimationFrame(resolve));
+}
+
 /** One phone with the app installed. */
 export class TestApp {
   readonly device: TestDevice;
@@ -59,6 +64,7 @@ export class TestApp {
   async kill() {
     unmountApp(this.appId);
     await this.runningServices?.stop();
+    await waitForAnimationFrame();
     this.queries = null;
     this.runningServices = null;
     this.device.backgroundLocation.task = null;
@@ -80,11 +86,13 @@ export class TestApp {
 
   async openDrawerItem(name: string) {
     await this.press(this.services.i18n.t('common.openMenu'));
-    // The drawer becomes visible through an animation, which does not run in Jest.
+    await waitForAnimationFrame();
+    // An animated style reveals the drawer, and Testing Library does not see animated styles.
     const items = this.screen.getAllByRole('menuitem', { includeHiddenElements: true });
     const item = items.find((candidate) => candidate.props.accessibilityLabel === name);
     if (!item) throw new Error(`the drawer has no item with name ${name}`);
     fireEvent.press(item);
+    await waitForAnimationFrame();
   }
 
   /** Returns the props of the map on the visible screen. */
