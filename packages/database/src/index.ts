@@ -6,6 +6,7 @@ export * from './rows.ts';
 export * from './schema/columns.ts';
 export * from './schema/drivers.ts';
 export * from './schema/favourites.ts';
+export * from './schema/gazetteer.ts';
 export * from './schema/hails.ts';
 export * from './schema/outbox.ts';
 export * from './schema/pricing.ts';

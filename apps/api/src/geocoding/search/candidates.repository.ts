@@ -1,0 +1,108 @@
+import { calculateBoundingBox, gazetteerPlaces, type BoundingBox, type Executor } from '@tipahiya/database';
+import type { Coordinates } from '@tipahiya/shared';
+import { and, desc, inArray, sql, type SQL } from 'drizzle-orm';
+import { PLACE_KINDS } from '../place-kinds.ts';
+import { buildDistanceKmExpression, isPlaceInBox, PLACE_COLUMNS, type Place } from '../place.ts';
+import { isGenericWord } from '../text/words.ts';
+import type { ExpandedForm, ExpandedQuery } from './expand-query.ts';
+import type { PlaceMatch } from './match-place.ts';
+import { CONTEXT_SIMILARITY, DISTANCE_SCALE_KM, SIGNAL_WEIGHTS } from './weights.ts';
+
+const MAX_CANDIDATE_COUNT = 150;
+const MAX_AREA_COUNT = 60;
+/** The estimate rounds each similarity down to one of these. A completion counts as the second. */
+const SIMILARITY_STEPS = [0.93, 0.82, 0.65];
+const COMPLETION_STEP_INDEX = 1;
+/** Stands in for the name coverage, which is lower for a longer name. */
+const PENALTY_PER_WORD = 0.03;
+
+const { searchWords, importance, wordCount, kind, id } = gazetteerPlaces;
+
+export interface SearchScope {
+  origin: Coordinates | null;
+  box: BoundingBox;
+}
+
+/** Words hold only letters and digits, so they need no quoting. The cast runs no parser, and ignores the locale. */
+function hasAnyWord(words: string[]): SQL {
+  return sql`${searchWords} @@ ${words.join(' | ')}::tsquery`;
+}
+
+function listPrefixPatterns(form: ExpandedForm): string[] {
+  return form.isPrefix ? [`${form.text}:*`] : [];
+}
+
+function listPatterns(form: ExpandedForm): string[] {
+  return [...form.spellings.keys(), ...listPrefixPatterns(form)];
+}
+
+/** A generic word alone selects tens of thousands of places, so it counts only in a query with no other word. */
+function buildWordCondition({ forms }: ExpandedQuery): SQL {
+  const patterns = forms.filter((form) => !form.isGeneric).flatMap(listPatterns);
+  const conditions =
+    patterns.length > 0 ? [hasAnyWord(patterns.filter((pattern) => !isGenericWord(pattern)))] : [];
+  const termForms = forms.filter((form) => form.termIndexes.length === 1);
+  if (termForms.every((form) => form.isGeneric)) {
+    conditions.push(sql.join(termForms.map(listPatterns).map(hasAnyWord), sql` AND `));
+  }
+  return sql`(${sql.join(conditions, sql` OR `)})`;
+}
+
+function estimateTermSimilarity(forms: ExpandedForm[], areas: Place[]): SQL {
+  const wordCases = SIMILARITY_STEPS.map((similarity, stepIndex) => {
+    const patterns = forms.flatMap((form) => [
+      ...[...form.spellings].filter((spelling) => spelling[1] >= similarity).map(([word]) => word),
+      ...(stepIndex === COMPLETION_STEP_INDEX ? listPrefixPatterns(form) : []),
+    ]);
+    return sql`WHEN ${hasAnyWord(patterns)} THEN ${similarity}::real`;
+  });
+  const areaCases = areas.map((area) => {
+    const box = calculateBoundingBox(area, PLACE_KINDS[area.kind].radiusKm);
+    return sql`WHEN ${isPlaceInBox(box)} THEN ${CONTEXT_SIMILARITY}::real`;
+  });
+  return sql`CASE ${sql.join([...wordCases, ...areaCases], sql` `)} ELSE 0 END`;
+}
+
+/** Approximates the score of ranking.ts, to choose the places that are worth scoring exactly. */
+function estimateScore(query: ExpandedQuery, origin: Coordinates | null, areas: PlaceMatch[]): SQL {
+  const termScores = query.termWeights.map((weight, termIndex) => {
+    const forms = query.forms.filter((form) => form.termIndexes.includes(termIndex));
+    const termAreas = areas.filter((area) => area.termSimilarities.has(termIndex)).map((area) => area.place);
+    return sql`${weight}::real * ${estimateTermSimilarity(forms, termAreas)}`;
+  });
+  const distanceKm = origin === null ? sql`0` : buildDistanceKmExpression(origin);
+  return sql`${sql.join(termScores, sql` + `)}
+    + ${SIGNAL_WEIGHTS.importance}::real * ${importance}
+    + ${SIGNAL_WEIGHTS.distance}::real * ln(1 + ${distanceKm} / ${DISTANCE_SCALE_KM})
+    - ${PENALTY_PER_WORD}::real * ${wordCount}`;
+}
+
+/** Returns the cities, localities and PIN codes that share a word with `query`. */
+export function listAreaCandidates(
+  executor: Executor,
+  query: ExpandedQuery,
+  scope: SearchScope,
+): Promise<Place[]> {
+  const isArea = inArray(kind, ['city', 'locality', 'post_office', 'pin_code']);
+  return executor
+    .select(PLACE_COLUMNS)
+    .from(gazetteerPlaces)
+    .where(and(buildWordCondition(query), isArea, isPlaceInBox(scope.box)))
+    .orderBy(desc(estimateScore(query, scope.origin, [])), id)
+    .limit(MAX_AREA_COUNT);
+}
+
+/** Returns the places most likely to match `query`. A place in one of `areas` counts as having the area's words. */
+export function listCandidates(
+  executor: Executor,
+  query: ExpandedQuery,
+  scope: SearchScope,
+  areas: PlaceMatch[],
+): Promise<Place[]> {
+  return executor
+    .select(PLACE_COLUMNS)
+    .from(gazetteerPlaces)
+    .where(and(buildWordCondition(query), isPlaceInBox(scope.box)))
+    .orderBy(desc(estimateScore(query, scope.origin, areas)), id)
+    .limit(MAX_CANDIDATE_COUNT);
+}
