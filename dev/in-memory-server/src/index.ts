@@ -1,2 +1,3 @@
+export * from './in-memory-backend.ts';
 export * from './in-memory-server.ts';
 export type { InProcessRealtimeClient } from './realtime/in-process-realtime-client.ts';

@@ -1,5 +1,6 @@
-import { createServer, parseConfig, SocketPushSender, type ServerAdapters } from '@tipahiya/api';
+import { createServer, parseConfig, SocketPushSender, type Server, type ServerAdapters } from '@tipahiya/api';
 import { applyMigrations, Database } from '@tipahiya/database';
+import type { RequestHandler } from 'express';
 import { createDatabaseConsole, type DatabaseConsole } from './database-console.ts';
 import { createTemporaryDatabase } from './databases.ts';
 import { FakeClock } from './fakes/fake-clock.ts';
@@ -17,6 +18,8 @@ export interface TestServerOptions {
   settings?: Record<string, string>;
   adapters?: Partial<ServerAdapters>;
   startTime?: Date;
+  /** Runs after the body parser and before the routes. */
+  middleware?: RequestHandler;
 }
 
 export interface TestServer extends DatabaseConsole {
@@ -55,13 +58,20 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     clock,
     smsSender,
     logDestination: { write: (line) => logLines.push(line) },
-    createPushSender: (channels) => new RecordingPushSender(pushMessages, new SocketPushSender(channels)),
+    createPushSender: (channels) =>
+      new RecordingPushSender((message) => pushMessages.push(message), new SocketPushSender(channels)),
     createGeocoder: () => new FixedGeocoder(),
     ...options.adapters,
   };
 
-  let server = await createServer(config, adapters);
-  await server.listen(0, config.HOST);
+  async function startInstance(port: number | string): Promise<Server> {
+    const instance = await createServer(config, adapters);
+    if (options.middleware) instance.use(options.middleware);
+    await instance.listen(port, config.HOST);
+    return instance;
+  }
+
+  let server = await startInstance(0);
   const url = await server.getUrl();
 
   return {
@@ -75,8 +85,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
     ...createDatabaseConsole(database),
     stop: () => server.close(),
     start: async () => {
-      server = await createServer(config, adapters);
-      await server.listen(new URL(url).port, config.HOST);
+      server = await startInstance(new URL(url).port);
     },
     close: async () => {
       await server.close();

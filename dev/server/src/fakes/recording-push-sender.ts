@@ -5,15 +5,15 @@ export interface PushMessage extends NotificationEvent {
   userId: string;
 }
 
-/** Appends each message to `messages`, then passes it to `nextSender`. */
+/** Passes each message to `recordMessage`, then to `nextSender`. */
 export class RecordingPushSender implements PushSender {
   constructor(
-    private readonly messages: PushMessage[],
+    private readonly recordMessage: (message: PushMessage) => void,
     private readonly nextSender: PushSender,
   ) {}
 
   send(userId: string, kind: NotificationKind, payload: NotificationPayload): Promise<void> {
-    this.messages.push({ userId, kind, payload });
+    this.recordMessage({ userId, kind, payload });
     return this.nextSender.send(userId, kind, payload);
   }
 }

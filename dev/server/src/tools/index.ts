@@ -1,0 +1,4 @@
+// This directory imports only types from @tipahiya/api, so that the in-memory server can use it.
+export type { DevelopmentBackend } from './backend.ts';
+export { DevelopmentTools } from './development-tools.ts';
+export { SAMPLE_SETTINGS } from './sample-data.ts';
