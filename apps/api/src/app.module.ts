@@ -8,6 +8,7 @@ import { HailsModule } from './hails/hails.module.ts';
 import { HealthModule } from './health/health.module.ts';
 import { MatchingModule } from './matching/matching.module.ts';
 import { MeterTariffsModule } from './meter-tariffs/meter-tariffs.module.ts';
+import { MetricsModule } from './metrics/metrics.module.ts';
 import { RatingsModule } from './ratings/ratings.module.ts';
 import { SchedulerModule } from './scheduler/scheduler.module.ts';
 import { SupportModule } from './support/support.module.ts';
@@ -27,6 +28,7 @@ import { UsersModule } from './users/users.module.ts';
     HealthModule,
     MatchingModule,
     MeterTariffsModule,
+    MetricsModule,
     RatingsModule,
     SchedulerModule,
     SupportModule,

@@ -43,7 +43,7 @@ export function isInDateRange(column: PgColumn, { from, to }: DateRange): SQL {
 
 function formatColumnInIndia<Value>(column: PgColumn, pattern: string): SQL<Value> {
   // Literals, because GROUP BY does not match an expression in SELECT that has other parameter numbers.
-  return sql<Value>`to_char(${column} AT TIME ZONE ${INDIA_TIME_ZONE}, ${pattern})`.inlineParams();
+  return sql<Value>`to_char(${column} AT TIME ZONE '${sql.raw(INDIA_TIME_ZONE)}', '${sql.raw(pattern)}')`;
 }
 
 /** The SQL equivalent of formatIndianDate(). */

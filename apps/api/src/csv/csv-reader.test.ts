@@ -48,7 +48,7 @@ it('marks a row that has a value past the last header', async () => {
 });
 
 it('names the missing column and its aliases', async () => {
-  await expect(readRows('name;y\nMarket;12.9')).rejects.toThrow(/expected a column named lat \| latitude$/);
+  await expect(readRows('name;y\nMarket;12.9')).rejects.toThrow(/expected a column named lat or latitude$/);
 });
 
 it('refuses two columns with the same name', async () => {

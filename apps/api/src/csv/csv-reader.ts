@@ -4,6 +4,7 @@ import { CsvError, parse, type Info } from 'csv-parse';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE_NUMBER = 50;
+const MAX_REPORTED_ALIAS_COUNT = 3;
 const MAX_RECORD_BYTES = 1024 * 1024;
 
 /** Called several times, because the file is read from its start with each delimiter until the header is found. */
@@ -86,7 +87,9 @@ async function findHeader<Column extends string>(
       if (missingColumns.length < fewestMissingColumns.length) fewestMissingColumns = missingColumns;
     }
   }
-  const descriptions = fewestMissingColumns.map((column) => `a column named ${aliases[column].join(' | ')}`);
+  const descriptions = fewestMissingColumns.map(
+    (column) => `a column named ${aliases[column].slice(0, MAX_REPORTED_ALIAS_COUNT).join(' or ')}`,
+  );
   throw new ApiError(
     'INVALID_INPUT',
     `no CSV header in the first ${MAX_HEADER_LINE_NUMBER} lines: expected ${descriptions.join(', and ')}`,

@@ -13,3 +13,10 @@ export async function runWithDatabase<Result>(
     await database.close();
   }
 }
+
+/** Returns a commander action that calls `runCommand` with a database, then the parsed arguments and options. */
+export function createAction<Arguments extends unknown[]>(
+  runCommand: (database: Database, ...commandArguments: Arguments) => Promise<void>,
+): (...commandArguments: Arguments) => Promise<void> {
+  return (...commandArguments) => runWithDatabase((database) => runCommand(database, ...commandArguments));
+}

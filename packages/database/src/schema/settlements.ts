@@ -3,6 +3,9 @@ import { check, index, numeric, pgTable, text, timestamp, uuid } from 'drizzle-o
 import { TIMESTAMP_OPTIONS } from './columns.ts';
 import { users } from './users.ts';
 
+export const MAX_SETTLEMENT_RUPEES = 1_000_000;
+export const MAX_SETTLEMENT_REFERENCE_LENGTH = 60;
+
 /** A payment of collected tips from a driver to the platform. A negative amount corrects an earlier one. */
 export const settlements = pgTable(
   'settlements',
@@ -17,8 +20,14 @@ export const settlements = pgTable(
   },
   (table) => [
     index().on(table.driverId, table.settledAt),
-    check('settlements_amount_range', sql`abs(${table.amount}) BETWEEN 0.01 AND 1000000`),
-    check('settlements_reference_length', sql`char_length(${table.reference}) BETWEEN 1 AND 60`),
+    check(
+      'settlements_amount_range',
+      sql`abs(${table.amount}) BETWEEN 0.01 AND ${MAX_SETTLEMENT_RUPEES}`.inlineParams(),
+    ),
+    check(
+      'settlements_reference_length',
+      sql`char_length(${table.reference}) BETWEEN 1 AND ${MAX_SETTLEMENT_REFERENCE_LENGTH}`.inlineParams(),
+    ),
   ],
 );
 export type SettlementRow = typeof settlements.$inferSelect;
