@@ -1,0 +1,4 @@
+import { defineConfig } from 'vitest/config';
+import baseConfig from '../vitest.config.ts';
+
+export default defineConfig({ test: { ...baseConfig.test, exclude: [] } });
