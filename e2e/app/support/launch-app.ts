@@ -1,6 +1,7 @@
 import { waitFor } from '@testing-library/react-native';
+import { SIGN_IN_CODE_RESEND_INTERVAL_MS } from '@tipahiya/shared';
 import { writeStoredSession } from '@/services/stored-session';
-import type { TestAccount } from './accounts';
+import { getSignInCode, type TestAccount } from './accounts';
 import type { TestServer } from './servers/test-server';
 import { installApp, type TestApp } from './test-app';
 import type { TestDevice } from './test-device';
@@ -26,4 +27,14 @@ export async function launchApp(
   await app.launch();
   if (account && app.proxy.isServerReachable) await waitUntilSynchronised(app);
   return app;
+}
+
+/** Signs in through the screens, starting from the phone screen. */
+export async function signIn(server: TestServer, app: TestApp, phone: string) {
+  await server.advanceTime(SIGN_IN_CODE_RESEND_INTERVAL_MS);
+  await app.enterText('Mobile number', phone);
+  await app.press('Get code');
+  await app.screen.findByText('Enter the code');
+  await app.enterText('Sign-in code', await getSignInCode(server, phone));
+  await waitFor(() => expect(app.screen.queryByText('Enter the code')).not.toBeOnTheScreen());
 }

@@ -4,7 +4,9 @@ configure({ asyncUtilTimeout: 10_000 });
 
 // Replies and events from a running server update the app at any time, so they cannot be wrapped in act().
 // React schedules those updates as it does on a phone, and tests wait for the result.
-Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+beforeEach(() => {
+  Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
+});
 
 // react-native-drawer-layout triggers this warning on import, in every test file.
 const printWarning = console.warn;

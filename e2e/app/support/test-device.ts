@@ -1,3 +1,4 @@
+import { FakeStorage } from '@tipahiya/mobile/test/fake-storage';
 import { randomUUID } from 'node:crypto';
 import type { Dependencies } from '@/dependencies';
 import { FakeAppState } from './fakes/fake-app-state';
@@ -13,7 +14,6 @@ import { FakeNotifications } from './fakes/fake-notifications';
 import { FakePhotoPicker } from './fakes/fake-photo-picker';
 import { FakeShareSheet } from './fakes/fake-share-sheet';
 import { FakeSpeech } from './fakes/fake-speech';
-import { FakeStorage } from './fakes/fake-storage';
 import type { LoopbackProxy } from './loopback-proxy';
 
 /** Returns the fakes of one phone, whose state outlives the app's process. */

@@ -8,7 +8,7 @@ const PERSONAL_KEY_PATTERN = /phone|token|authorization|cookie|query|(lat|lng|la
 
 const QUERY_STRING_PATTERN = /(?<=\?)[^\s"'=]+=[^\s"']*/g;
 const TOKEN_PATTERN = /(?<=Bearer )[^\s"']+|[\w-]{40,}/g;
-const PHONE_PATTERN = /(?<![\w-])(\+?91[ -]?|0)?[6-9]([ -]?\d){9}(?![\w-])/g;
+const PHONE_PATTERN = /(?<![\w-])(\+?91[\s-]?|0)?[6-9]([\s-]?\d){9}(?![\w-])/g;
 const COORDINATE_PATTERN = /(?<![\w.])-?\d{1,3}\.\d{3,}(?!\w)/g;
 
 function scrubText(text: string): string {

@@ -1,8 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Badge, Banner, useAnnouncement } from '@/components/ui';
 import { useIsOffline, useIsReconnecting } from '@/hooks/use-connectivity';
-import { useIsFocused } from '@react-navigation/native';
 
 export function OfflineBanner(): ReactNode {
   const { t } = useTranslation();

@@ -20,8 +20,8 @@ declare module '@tanstack/react-query' {
 
 /** Increase this when the data of a persisted query changes shape: caches of other versions are discarded. */
 const FORMAT_VERSION = '1';
-// Android cannot read a stored value of over 2 MB.
-const MAX_PERSISTED_PAGE_COUNT = 10;
+// Every restored page is refetched, and Android cannot read a stored value of over 2 MB.
+const MAX_PERSISTED_PAGE_COUNT = 5;
 
 function isPersisted(query: Pick<Query, 'meta'> & { state: { data: unknown } }): boolean {
   return query.meta?.persist === true && query.state.data !== undefined;

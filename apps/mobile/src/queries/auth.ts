@@ -45,9 +45,6 @@ export function useSetRoleMutation(): UseMutationResult<void, Error, SetRoleRequ
 export function useSignOutMutation(): UseMutationResult<void, Error, void> {
   const { http, sessionManager } = useServices();
   return useMutation({
-    mutationFn: async () => {
-      await http.post('/auth/sign-out');
-      await sessionManager.endSession('user_request');
-    },
+    mutationFn: () => sessionManager.signOut(() => http.post('/auth/sign-out')),
   });
 }

@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useInfiniteQuery, type InfiniteData, type UseInfiniteQueryResult } from '@tanstack/react-query';
 import type { Trip, TripPage } from '@tipahiya/shared';
 import { useServices } from '@/hooks/use-services';
@@ -12,6 +13,7 @@ function selectTrips(data: InfiniteData<TripPage>): Trip[] {
 /** `data` holds the trips of the loaded pages, newest first. */
 export function useCompletedTripsQuery(): UseInfiniteQueryResult<Trip[]> {
   const { http } = useServices();
+  const isFocused = useIsFocused();
   return useInfiniteQuery({
     queryKey: COMPLETED_TRIPS_QUERY_KEY,
     queryFn: async ({ pageParam: cursor, signal }) =>
@@ -19,6 +21,8 @@ export function useCompletedTripsQuery(): UseInfiniteQueryResult<Trip[]> {
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: selectTrips,
+    // Drawer screens stay mounted, and would download every loaded page again at each reconnection.
+    subscribed: isFocused,
     meta: { persist: true },
   });
 }

@@ -41,9 +41,6 @@ export function useUpdateUserMutation(): UseMutationResult<User, Error, UpdateUs
 export function useDeleteAccountMutation(): UseMutationResult<void, Error, void> {
   const { http, sessionManager } = useServices();
   return useMutation({
-    mutationFn: async () => {
-      await http.delete('/users/me');
-      await sessionManager.endSession('user_request');
-    },
+    mutationFn: () => sessionManager.signOut(() => http.delete('/users/me')),
   });
 }

@@ -28,7 +28,7 @@ export function createServices(dependencies: Dependencies): Services {
       apiUrl: dependencies.apiUrl,
       getToken: () => sessionManager.getToken(),
       onReachabilityResult: (isServerReachable) => connectivityStore.setState({ isServerReachable }),
-      onUnauthenticated: () => void sessionManager.endSession('revoked'),
+      onUnauthenticated: () => void sessionManager.endSession(),
     }),
   };
   const sessionManager = new SessionManager(core);

@@ -1,5 +1,5 @@
 import { QueryObserver } from '@tanstack/react-query';
-import { isActiveStatus, SECOND_MS, type ActiveTripResponse, type Trip } from '@tipahiya/shared';
+import { ApiError, isActiveStatus, SECOND_MS, type ActiveTripResponse, type Trip } from '@tipahiya/shared';
 import type { StoreApi } from 'zustand';
 import type { KeyValueStorage } from '@/device/storage';
 import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
@@ -47,8 +47,11 @@ export class CurrentTripService {
     this.observer = new QueryObserver<CurrentTrip | null>(core.queryClient, {
       queryKey: QUERY_KEY,
       queryFn: ({ signal }) => this.fetchTrip(signal),
-      refetchInterval: ({ state: { data: trip } }) =>
-        trip && isActiveStatus(trip.status) ? ACTIVE_TRIP_REFETCH_INTERVAL_MS : false,
+      // After a failed fetch, an active trip may exist that the app does not know of.
+      refetchInterval: ({ state: { data: trip, error } }) =>
+        error instanceof ApiError || (trip && isActiveStatus(trip.status))
+          ? ACTIVE_TRIP_REFETCH_INTERVAL_MS
+          : false,
       refetchOnMount: 'always',
       meta: { persist: true },
     });

@@ -15,6 +15,7 @@ import {
 export class SessionManager {
   readonly store = createSessionStore();
   private token: string | null = null;
+  private isSigningOut = false;
   private lastTransition = Promise.resolve();
 
   constructor(private readonly core: CoreServices) {}
@@ -60,12 +61,24 @@ export class SessionManager {
     if (this.token !== null) await this.beginSession({ token: this.token, user });
   }
 
+  /** Ends the session at the user's request. If `revokeOnServer` fails, the session goes on. */
+  async signOut(revokeOnServer: () => Promise<unknown>): Promise<void> {
+    // The socket can report the revocation before the reply arrives.
+    this.isSigningOut = true;
+    try {
+      await revokeOnServer();
+      await this.endSession();
+    } finally {
+      this.isSigningOut = false;
+    }
+  }
+
   /** Ends the session on this phone, after the server has ended it. */
-  endSession(cause: 'user_request' | 'revoked'): Promise<void> {
+  endSession(): Promise<void> {
     const { secureStorage, storage, backgroundLocation, crashReporter } = this.core.dependencies;
+    const wasRevoked = !this.isSigningOut;
     return this.enqueueTransition(async () => {
       if (this.token === null) return;
-      const wasRevoked = cause === 'revoked';
       // The track and the unsent commands of a trip exist only here, so they wait for the driver's next sign-in.
       const shouldKeepUserStorage = wasRevoked && this.isDriverOnTrip();
 
@@ -96,7 +109,7 @@ export class SessionManager {
       this.store.setState({ status: 'role_required' }, true);
       return;
     }
-    const session = await startRoleSession(this.core, { token, user }, () => void this.endSession('revoked'));
+    const session = await startRoleSession(this.core, { token, user }, () => void this.endSession());
     this.store.setState({ status: 'signed_in', session }, true);
   }
 
