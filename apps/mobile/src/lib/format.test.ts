@@ -39,8 +39,8 @@ it('formats a rate per km', () => {
   expect(formatRatePerKm(t, '3.00')).toBe('₹3/km');
 });
 
-it('groups a mobile number with spaces that do not wrap', () => {
-  expect(formatPhone('+919876543210')).toBe('+91\u00A098765\u00A043210');
+it('keeps the ten digits of a mobile number on one line', () => {
+  expect(formatPhone('+919876543210')).toBe('+91 98765\u00A043210');
 });
 
 it('leaves a toll-free number as the operator wrote it', () => {

@@ -32,7 +32,7 @@ export function formatRatePerKm(t: TFunction, ratePerKm: string): string {
 
 /** Returns "+91 98765 43210" for an Indian mobile number in E.164 format, and any other number unchanged. */
 export function formatPhone(phone: string): string {
-  return phone.replace(INDIAN_MOBILE_PATTERN, '+91\u00A0$1\u00A0$2');
+  return phone.replace(INDIAN_MOBILE_PATTERN, '+91 $1\u00A0$2');
 }
 
 /** Returns "9:05" for 545 seconds. */

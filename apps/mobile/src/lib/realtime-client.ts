@@ -17,6 +17,6 @@ export interface RealtimeClient {
     event: Event,
     listener: ServerToClientEvents[Event],
   ) => Unsubscribe;
-  /** Drops the ping while disconnected, because a late position would be stored as a current one. */
-  sendPing: (location: Coordinates) => void;
+  /** Resolves to whether the server stored the ping. None is buffered: it would be stored as a current position. */
+  sendPing: (location: Coordinates) => Promise<boolean>;
 }

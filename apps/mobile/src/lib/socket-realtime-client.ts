@@ -4,6 +4,7 @@ import { createBackoffTimer } from './backoff';
 import type { RealtimeClient, RealtimeStatus } from './realtime-client';
 
 const CONNECT_TIMEOUT_MS = 15 * SECOND_MS;
+const PING_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function createSocketRealtimeClient(apiUrl: string): RealtimeClient {
   const socket = io(apiUrl, {
@@ -57,8 +58,20 @@ export function createSocketRealtimeClient(apiUrl: string): RealtimeClient {
       return () => socket.off<string>(event, listener);
     },
 
-    sendPing({ lat, lng }) {
-      if (socket.connected) socket.emit('ping', { lat, lng });
+    async sendPing({ lat, lng }) {
+      if (!socket.connected) return false;
+      const connectionId = socket.id;
+      try {
+        const refusal: unknown = await socket.timeout(PING_TIMEOUT_MS).emitWithAck('ping', { lat, lng });
+        return !refusal;
+      } catch {
+        // A half-open connection would otherwise count as connected until its heartbeat times out.
+        if (socket.id === connectionId) {
+          socket.disconnect();
+          handleStatus('disconnected');
+        }
+        return false;
+      }
     },
   };
 }
