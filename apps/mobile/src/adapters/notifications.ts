@@ -16,12 +16,12 @@ const FOREGROUND_BEHAVIOUR: Notifications.NotificationBehavior = {
 };
 
 async function postNotification(
-  { id, title, body }: LocalNotification,
+  { id, title, body, isSilent = false }: LocalNotification,
   trigger: Notifications.NotificationTriggerInput,
 ): Promise<void> {
   await Notifications.scheduleNotificationAsync({
     identifier: id,
-    content: { title, body, sound: true },
+    content: { title, body, sound: !isSilent },
     trigger,
   });
 }

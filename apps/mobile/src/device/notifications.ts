@@ -14,6 +14,8 @@ export interface LocalNotification {
   channelId: string;
   title: string;
   body: string;
+  /** Shows or updates the notification without sound or vibration. */
+  isSilent?: boolean;
 }
 
 export interface LocalNotifications {

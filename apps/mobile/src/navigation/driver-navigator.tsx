@@ -1,22 +1,15 @@
 import { createDrawerNavigator } from '@react-navigation/drawer';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapScreen } from '@/components/map-screen';
-import { StatusHeading } from '@/components/status-heading';
 import { HelpScreen } from '@/screens/account/help-screen';
-import { ProfileScreen } from '@/screens/account/profile-screen';
+import { DriverAccountScreen } from '@/screens/driver/driver-account-screen';
+import { EarningsScreen } from '@/screens/driver/earnings/earnings-screen';
+import { MainScreen } from '@/screens/driver/main-screen';
+import { DriverProfileScreen } from '@/screens/driver/profile/driver-profile-screen';
 import { createDrawerItemOptions, useDrawerNavigatorProps } from './drawer-options';
+import type { DriverParamList } from './driver-routes';
 
-const Drawer = createDrawerNavigator<{ Home: undefined; Profile: undefined; Help: undefined }>();
-
-function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <MapScreen map={{ accessibilityLabel: t('driver.drawer.home'), focusPoints: [] }}>
-      <StatusHeading text={t('driver.drawer.home')} />
-    </MapScreen>
-  );
-}
+const Drawer = createDrawerNavigator<DriverParamList>();
 
 export function DriverNavigator(): ReactNode {
   const { t } = useTranslation();
@@ -25,12 +18,22 @@ export function DriverNavigator(): ReactNode {
     <Drawer.Navigator {...navigatorProps}>
       <Drawer.Screen
         name="Home"
-        component={HomeScreen}
+        component={MainScreen}
         options={createDrawerItemOptions(t('driver.drawer.home'), 'map-outline')}
       />
       <Drawer.Screen
+        name="Earnings"
+        component={EarningsScreen}
+        options={createDrawerItemOptions(t('driver.earnings.title'), 'wallet-outline')}
+      />
+      <Drawer.Screen
+        name="DriverProfile"
+        component={DriverProfileScreen}
+        options={createDrawerItemOptions(t('driver.profile.title'), 'id-card-outline')}
+      />
+      <Drawer.Screen
         name="Profile"
-        component={ProfileScreen}
+        component={DriverAccountScreen}
         options={createDrawerItemOptions(t('account.profile.title'), 'person-outline')}
       />
       <Drawer.Screen
