@@ -1,32 +1,61 @@
-import { createDrawerNavigator } from '@react-navigation/drawer';
-import type { ReactNode } from 'react';
+import { createDrawerNavigator, type DrawerNavigationOptions } from '@react-navigation/drawer';
+import { useNavigation, type NavigationProp } from '@react-navigation/native';
+import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { MapScreen } from '@/components/map-screen';
-import { StatusHeading } from '@/components/status-heading';
+import { useSessionServices } from '@/hooks/use-services';
+import { combineUnsubscribes } from '@/lib/unsubscribe';
+import { useCurrentTrip } from '@/queries/current-trip';
 import { HelpScreen } from '@/screens/account/help-screen';
 import { ProfileScreen } from '@/screens/account/profile-screen';
+import { FavouritesScreen } from '@/screens/rider/favourites/favourites-screen';
 import { createDrawerItemOptions, useDrawerNavigatorProps } from './drawer-options';
+import type { RiderDrawerParamList } from './rider-routes';
+import { HistoryStack, RideStack } from './rider-stacks';
 
-const Drawer = createDrawerNavigator<{ Home: undefined; Profile: undefined; Help: undefined }>();
+const Drawer = createDrawerNavigator<RiderDrawerParamList>();
 
-function HomeScreen(): ReactNode {
-  const { t } = useTranslation();
-  return (
-    <MapScreen map={{ accessibilityLabel: t('rider.drawer.home'), focusPoints: [] }}>
-      <StatusHeading text={t('rider.drawer.home')} />
-    </MapScreen>
+// In a stack, a swipe from the edge goes back or pans the map, so it must not open the drawer.
+const STACK_OPTIONS: DrawerNavigationOptions = { popToTopOnBlur: true, swipeEdgeWidth: 0 };
+
+/** Returns to the trip from any other screen when its status changes or its notification is tapped. */
+function useTripRedirect(): void {
+  const navigation = useNavigation<NavigationProp<RiderDrawerParamList>>();
+  const { currentTrip, dependencies } = useSessionServices();
+
+  useEffect(
+    () =>
+      combineUnsubscribes(
+        dependencies.notifications.onTap(() => navigation.navigate('Ride')),
+        currentTrip.subscribe((trip, previousTrip) => {
+          if (trip && trip.status !== previousTrip?.status) navigation.navigate('Ride');
+        }),
+      ),
+    [currentTrip, dependencies, navigation],
   );
 }
 
 export function RiderNavigator(): ReactNode {
   const { t } = useTranslation();
   const navigatorProps = useDrawerNavigatorProps();
+  const rideTitle = useCurrentTrip() ? t('rider.drawer.trip') : t('rider.drawer.home');
+  useTripRedirect();
+
   return (
     <Drawer.Navigator {...navigatorProps}>
       <Drawer.Screen
-        name="Home"
-        component={HomeScreen}
-        options={createDrawerItemOptions(t('rider.drawer.home'), 'map-outline')}
+        name="Ride"
+        component={RideStack}
+        options={{ ...createDrawerItemOptions(rideTitle, 'map-outline'), ...STACK_OPTIONS }}
+      />
+      <Drawer.Screen
+        name="Favourites"
+        component={FavouritesScreen}
+        options={createDrawerItemOptions(t('rider.favourites.title'), 'heart-outline')}
+      />
+      <Drawer.Screen
+        name="History"
+        component={HistoryStack}
+        options={{ ...createDrawerItemOptions(t('rider.history.title'), 'time-outline'), ...STACK_OPTIONS }}
       />
       <Drawer.Screen
         name="Profile"

@@ -1,0 +1,63 @@
+import {
+  calculateDistanceKm,
+  estimateArrivalMinutes,
+  MINUTE_MS,
+  SECOND_MS,
+  type Coordinates,
+} from '@tipahiya/shared';
+import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { Badge, Text, type RoutePointKind } from '@/components/ui';
+import { useRiderServices } from '@/hooks/use-services';
+import { formatDistance } from '@/lib/format';
+import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
+import type { DriverPosition } from '@/services/rider/driver-position-service';
+
+const MAX_FRESH_POSITION_AGE_MS = 30 * SECOND_MS;
+
+interface DistanceLineProps {
+  kind: RoutePointKind;
+  destination: Coordinates;
+}
+
+function useDriverPosition(): DriverPosition | null {
+  const { driverPosition } = useRiderServices();
+  return useSyncExternalStore(driverPosition.subscribe, driverPosition.getSnapshot);
+}
+
+export function DistanceLine({ kind, destination }: DistanceLineProps): ReactNode {
+  const { t } = useTranslation();
+  const position = useDriverPosition();
+  if (position === null) return null;
+
+  const distanceKm = calculateDistanceKm(position, destination);
+  return (
+    <Text variant="bodyStrong" color="primary">
+      {t(`rider.trip.distanceTo.${kind}`, {
+        distance: formatDistance(t, distanceKm),
+        minutes: estimateArrivalMinutes(distanceKm),
+      })}
+    </Text>
+  );
+}
+
+/** Renders nothing while the driver's position is fresh. */
+export function PositionAge(): ReactNode {
+  const { t } = useTranslation();
+  const position = useDriverPosition();
+  const [lastTickMs, setLastTickMs] = useState(getMonotonicTimeMs);
+
+  useEffect(() => {
+    const timer = setInterval(() => setLastTickMs(getMonotonicTimeMs()), SECOND_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  const ageMs = position ? position.ageMs + Math.max(0, lastTickMs - position.receivedAtMs) : 0;
+  if (ageMs <= MAX_FRESH_POSITION_AGE_MS) return null;
+
+  const label =
+    ageMs < MINUTE_MS
+      ? t('rider.trip.positionAgeSeconds', { seconds: Math.floor(ageMs / SECOND_MS) })
+      : t('rider.trip.positionAgeMinutes', { minutes: Math.floor(ageMs / MINUTE_MS) });
+  return <Badge tone="warning" icon="time-outline" label={label} className="mt-1" />;
+}

@@ -1,0 +1,69 @@
+import { SEARCH_TIMEOUT_MS, SECOND_MS } from '@tipahiya/shared';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { VehicleSideView } from '@/components/artwork';
+import { RequestError } from '@/components/request-error';
+import { StatusHeading } from '@/components/status-heading';
+import { TripRoute } from '@/components/trip';
+import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
+import { useCountdown } from '@/hooks/use-countdown';
+import { formatCountdown } from '@/lib/format';
+import { useCancelTripMutation } from '@/queries/current-trip';
+import type { CurrentTrip } from '@/services/current-trip-service';
+
+function SearchProgress({ trip }: { trip: CurrentTrip }): ReactNode {
+  const { t } = useTranslation();
+  const remainingSeconds = useCountdown(trip.searchExpiresInMs ?? 0, trip.receivedAtMs);
+  return (
+    <View className="flex-row items-center gap-3">
+      <View className="flex-1">
+        <ProgressBar
+          progress={1 - (remainingSeconds * SECOND_MS) / SEARCH_TIMEOUT_MS}
+          accessibilityLabel={t('rider.searching.title')}
+        />
+      </View>
+      <Text variant="label" color="textMuted" className="min-w-8 text-right">
+        {formatCountdown(remainingSeconds)}
+      </Text>
+    </View>
+  );
+}
+
+export function SearchingSheet({ trip }: { trip: CurrentTrip }): ReactNode {
+  const { t } = useTranslation();
+  return (
+    <>
+      <View className="flex-row items-center gap-3">
+        <View className="flex-1">
+          <StatusHeading text={t('rider.searching.title')} />
+          <View className="flex-row items-center gap-2">
+            <Spinner />
+            <Text color="textMuted" className="flex-1">
+              {t('rider.searching.hailedCount', { count: trip.hailedDriverCount })}
+            </Text>
+          </View>
+        </View>
+        <VehicleSideView mode={trip.mode} />
+      </View>
+      <SearchProgress trip={trip} />
+      <TripRoute compact route={trip} />
+    </>
+  );
+}
+
+export function CancelSearchButton({ tripId }: { tripId: string }): ReactNode {
+  const { t } = useTranslation();
+  const cancelTrip = useCancelTripMutation(tripId);
+  return (
+    <>
+      <RequestError error={cancelTrip.error} />
+      <Button
+        variant="outline"
+        label={t('rider.searching.cancel')}
+        loading={cancelTrip.isPending}
+        onPress={cancelTrip.mutate}
+      />
+    </>
+  );
+}
