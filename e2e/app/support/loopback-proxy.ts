@@ -42,6 +42,11 @@ export class LoopbackProxy {
     this.pendingFaults.push({ pattern, fault });
   }
 
+  /** Stops forwarding from the phone without closing anything, as in a dead zone. New connections work. */
+  stallOpenConnections() {
+    this.phoneSockets.forEach((socket) => socket.pause());
+  }
+
   async stop() {
     this.setServerReachable(false);
     await once(this.server.close(), 'close');

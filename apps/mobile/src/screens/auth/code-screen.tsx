@@ -59,12 +59,14 @@ export function CodeScreen({ route }: AuthScreenProps<'Code'>): ReactNode {
   return (
     <AppScreen
       footer={
-        <Button
-          label={t('auth.code.submit')}
-          loading={verifyCode.isPending}
-          disabled={isLocked}
-          onPress={() => submitCode(codeField.parseText())}
-        />
+        // With the keyboard open on a small phone, the button would cover the error of a cleared code.
+        codeField.text !== '' && (
+          <Button
+            label={t('auth.code.submit')}
+            loading={verifyCode.isPending}
+            onPress={() => submitCode(codeField.parseText())}
+          />
+        )
       }
     >
       <AuthHeading

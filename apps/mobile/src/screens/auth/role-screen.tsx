@@ -1,15 +1,14 @@
 import { parseName, ROLES, type Role } from '@tipahiya/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { Keyboard, View } from 'react-native';
 import { OfflineBanner } from '@/components/connection-status';
 import { NameField } from '@/components/name-field';
 import { RequestError } from '@/components/request-error';
 import { SignOutDialog } from '@/components/sign-out-dialog';
-import { Button, FieldError, IconDisc, RadioRow, Screen, Text, type IconName } from '@/components/ui';
+import { Button, FieldError, Icon, RadioRow, Screen, Text, type IconName } from '@/components/ui';
 import { useParsedField } from '@/hooks/use-parsed-field';
 import { useSetRoleMutation } from '@/queries/auth';
-import { AuthHeading } from './auth-heading';
 
 const ROLE_ICONS: Record<Role, IconName> = { rider: 'person', driver: 'car' };
 
@@ -23,6 +22,8 @@ export function RoleScreen(): ReactNode {
   const setRole = useSetRoleMutation();
 
   function submitForm(): void {
+    // On a small phone the keyboard covers the role options and their error.
+    Keyboard.dismiss();
     setWasSubmitted(true);
     const name = nameField.parseText();
     if (name !== null && selectedRole !== null) setRole.mutate({ role: selectedRole, name });
@@ -39,15 +40,21 @@ export function RoleScreen(): ReactNode {
         </>
       }
     >
-      <AuthHeading title={t('auth.role.title')} instruction={t('auth.role.question')} />
-      <View role="radiogroup" aria-label={t('auth.role.question')} className="gap-2">
+      <Text role="heading" variant="display">
+        {t('auth.role.title')}
+      </Text>
+      <NameField field={nameField} />
+      <View role="radiogroup" aria-label={t('auth.role.question')} className="gap-2 pt-1">
+        <Text variant="label" color="textMuted">
+          {t('auth.role.question')}
+        </Text>
         {ROLES.map((role) => (
           <RadioRow
             key={role}
             className="py-3"
             title={t(`auth.role.${role}.title`)}
             subtitle={t(`auth.role.${role}.description`)}
-            leading={<IconDisc icon={ROLE_ICONS[role]} />}
+            leading={<Icon name={ROLE_ICONS[role]} size={28} color="primary" />}
             selected={role === selectedRole}
             onPress={() => setSelectedRole(role)}
           />
@@ -60,7 +67,6 @@ export function RoleScreen(): ReactNode {
           </Text>
         )}
       </View>
-      <NameField field={nameField} />
       {isSignOutDialogOpen && <SignOutDialog onClose={() => setIsSignOutDialogOpen(false)} />}
     </Screen>
   );

@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    tagline: 'An auto or a taxi at your door. No peak-time charges.',
+    tagline: 'An auto or a taxi at your door.\nNo peak-time charges.',
     chooseLanguage: 'Choose your language',
   },
   phone: {
