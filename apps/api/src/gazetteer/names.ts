@@ -1,4 +1,4 @@
-import { isGenericWord, splitWords } from '../geocoding/text/words.ts';
+import { isGenericWord, MAX_ACRONYM_LENGTH, splitWords } from '../geocoding/text/words.ts';
 
 const MAX_SEARCH_NAME_COUNT = 30;
 const MAX_SEARCH_NAME_WORD_COUNT = 20;
@@ -8,6 +8,12 @@ const ALTERNATIVES_PATTERN = / or |\//i;
 
 export function convertToTitleCase(text: string): string {
   return text.toLowerCase().replace(/(?<![\p{L}'’])\p{L}/gu, (letter) => letter.toUpperCase());
+}
+
+/** Some files have every name in capitals. A short name in capitals is more likely an acronym. */
+export function correctCase(name: string): string {
+  if (name.length <= MAX_ACRONYM_LENGTH || name !== name.toUpperCase()) return name;
+  return name.replace(/[A-Z]{4,}/g, (word) => (/.[AEIOU]/.test(word) ? convertToTitleCase(word) : word));
 }
 
 /** Returns the shorter names within `name`: it without its brackets, and each of its alternatives. */

@@ -3,6 +3,7 @@ import { isPinCode } from '../geocoding/text/words.ts';
 import { calculateMedianPoint, isInIndia } from './geometry.ts';
 import { addToGroup } from './groups.ts';
 import { indexPlace, type IndexedPlace } from './index-place.ts';
+import { correctCase } from './names.ts';
 import type { SkippedRecords } from './skipped-records.ts';
 import type { SourcePlace, SourceRecord } from './source-place.ts';
 
@@ -21,7 +22,7 @@ function validatePlace(place: SourcePlace): IndexedPlace | string {
   if (isInIndia({ lat: place.lng, lng: place.lat })) return 'latitude and longitude are swapped';
   if (!isInIndia(place)) return 'coordinates are outside India';
 
-  const indexedPlace = indexPlace({ ...place, name: name.value });
+  const indexedPlace = indexPlace({ ...place, name: correctCase(name.value) });
   return indexedPlace.searchNames.length > 0 ? indexedPlace : 'name has no word to search by';
 }
 

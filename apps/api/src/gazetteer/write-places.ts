@@ -1,7 +1,7 @@
 import type { Executor } from '@tipahiya/database';
 import { buildPhoneticKey } from '../geocoding/text/spelling.ts';
 import { isCorrectableWord } from '../geocoding/text/words.ts';
-import { insertDictionaryEntries, insertPlaces, type DictionaryEntry } from './gazetteer.repository.ts';
+import { insertBatch, type DictionaryEntry, type PlaceBatch } from './gazetteer.repository.ts';
 import type { IndexedPlace } from './index-place.ts';
 
 const BATCH_SIZE = 2000;
@@ -22,27 +22,36 @@ function collectDictionaryEntries(places: IndexedPlace[], writtenKeys: Set<strin
   return entries;
 }
 
+async function readBatch(places: AsyncIterator<IndexedPlace>): Promise<IndexedPlace[]> {
+  const batch: IndexedPlace[] = [];
+  while (batch.length < BATCH_SIZE) {
+    const result = await places.next();
+    if (result.done) break;
+    batch.push(result.value);
+  }
+  return batch;
+}
+
 /** Inserts `places` and their dictionary words in batches, and returns the number of places. */
 export async function writePlaces(
   transaction: Executor,
   source: string,
-  places: Iterable<IndexedPlace> | AsyncIterable<IndexedPlace>,
+  places: AsyncIterator<IndexedPlace>,
   onProgress?: (placeCount: number) => void,
 ): Promise<number> {
   const writtenKeys = new Set<string>();
-  let placeCount = 0;
-  const writeBatch = async (batch: IndexedPlace[]): Promise<void> => {
-    await insertPlaces(transaction, source, batch);
-    await insertDictionaryEntries(transaction, collectDictionaryEntries(batch, writtenKeys));
-    placeCount += batch.length;
-    onProgress?.(placeCount);
+  const prepareBatch = async (): Promise<PlaceBatch> => {
+    const batchPlaces = await readBatch(places);
+    return { places: batchPlaces, dictionaryEntries: collectDictionaryEntries(batchPlaces, writtenKeys) };
   };
 
-  const pendingPlaces: IndexedPlace[] = [];
-  for await (const place of places) {
-    pendingPlaces.push(place);
-    if (pendingPlaces.length === BATCH_SIZE) await writeBatch(pendingPlaces.splice(0));
+  let placeCount = 0;
+  let batch = await prepareBatch();
+  while (batch.places.length > 0) {
+    placeCount += batch.places.length;
+    // PostgreSQL inserts one batch while this process prepares the next.
+    [, batch] = await Promise.all([insertBatch(transaction, source, batch), prepareBatch()]);
+    onProgress?.(placeCount);
   }
-  await writeBatch(pendingPlaces);
   return placeCount;
 }

@@ -15,8 +15,8 @@ export const PLACE_KINDS: Record<PlaceKind, PlaceKindRules> = {
   post_office: { importance: 0.4, impliedWords: ['post', 'office'], radiusKm: 2.5 },
   pin_code: { importance: 0.7, impliedWords: [], radiusKm: 4 },
   airport: { importance: 0.6, impliedWords: ['airport', 'international', 'terminal'], radiusKm: 3 },
-  railway_station: { importance: 0.75, impliedWords: ['railway', 'station', 'junction'], radiusKm: 0.7 },
-  metro_station: { importance: 0.65, impliedWords: ['metro', 'station'], radiusKm: 0.7 },
+  railway_station: { importance: 0.7, impliedWords: ['railway', 'station', 'junction'], radiusKm: 0.7 },
+  metro_station: { importance: 0.68, impliedWords: ['metro', 'station'], radiusKm: 0.7 },
   bus_station: {
     importance: 0.6,
     impliedWords: ['bus', 'station', 'stand', 'stop', 'terminal', 'busstand', 'busstop'],
@@ -28,6 +28,9 @@ export const PLACE_KINDS: Record<PlaceKind, PlaceKindRules> = {
   mall: { importance: 0.55, impliedWords: ['mall'], radiusKm: 0.5 },
   other: { importance: 0.2, impliedWords: [], radiusKm: 0.3 },
 };
+
+/** The kinds that an address names after the landmark. */
+export const AREA_KINDS: PlaceKind[] = ['city', 'locality', 'post_office', 'pin_code'];
 
 /** Riders know only the more important places by their initials. */
 export const MIN_ABBREVIATED_IMPORTANCE = 0.45;

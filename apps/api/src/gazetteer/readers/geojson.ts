@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import { JSONParser } from '@streamparser/json-node';
 import type { PlaceKind } from '@tipahiya/database';
-import type { Coordinates } from '@tipahiya/shared';
+import { ApiError, type Coordinates } from '@tipahiya/shared';
 import { z } from 'zod';
 import { calculateCentre, getMiddleItem, MISSING_POINT } from '../geometry.ts';
 import type { SourcePlace, SourceRecord } from '../source-place.ts';
@@ -78,4 +78,6 @@ export async function* readGeoJson(filePath: string): AsyncGenerator<SourceRecor
   } finally {
     input.destroy();
   }
+  if (featureCount === 0)
+    throw new ApiError('INVALID_INPUT', 'expected a GeoJSON FeatureCollection with features');
 }

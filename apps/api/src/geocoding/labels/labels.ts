@@ -1,5 +1,6 @@
 import type { Executor, PlaceKind } from '@tipahiya/database';
 import { calculateDistanceKm, MAX_ADDRESS_TEXT_LENGTH, type Coordinates } from '@tipahiya/shared';
+import { isAscii } from '../text/romanise.ts';
 import { foldSpelling } from '../text/spelling.ts';
 import { splitWords } from '../text/words.ts';
 import { listNearbyAreas, listNearestPlaces, type NearbyPlace } from './nearby-places.repository.ts';
@@ -37,7 +38,7 @@ function sortByProminence(places: NearbyPlace[], point: Coordinates, radiusKm: n
     .filter(({ distanceKm }) => distanceKm <= radiusKm)
     .sort(
       (first, second) =>
-        first.distanceKm / first.place.importance - second.distanceKm / second.place.importance,
+        first.distanceKm / first.place.importance ** 2 - second.distanceKm / second.place.importance ** 2,
     )
     .map(({ place }) => place);
 }
@@ -57,7 +58,7 @@ function includesName(text: string, name: string): boolean {
 /** Returns "locality, district", without a part that is unknown or that the name already has. */
 function formatLocality(place: NamedPlace, areas: NearbyPlace[]): string {
   const sortedAreas = sortByProminence(areas, place, LOCALITY_RADIUS_KM);
-  const area = sortedAreas.find(({ kind }) => kind === 'locality') ?? sortedAreas[0];
+  const area = sortedAreas.find(({ kind, name }) => kind === 'locality' && isAscii(name)) ?? sortedAreas[0];
   const district = findDistrict(sortedAreas);
   const isAreaShown = area !== undefined && place.kind !== 'city' && !includesName(place.name, area.name);
   return [...new Set([isAreaShown ? area.name : undefined, district])].filter(Boolean).join(', ');

@@ -1,9 +1,9 @@
 import { calculateBoundingBox, gazetteerPlaces, type BoundingBox, type Executor } from '@tipahiya/database';
 import type { Coordinates } from '@tipahiya/shared';
 import { and, desc, inArray, sql, type SQL } from 'drizzle-orm';
-import { PLACE_KINDS } from '../place-kinds.ts';
+import { AREA_KINDS, PLACE_KINDS } from '../place-kinds.ts';
 import { buildDistanceKmExpression, isPlaceInBox, PLACE_COLUMNS, type Place } from '../place.ts';
-import { isGenericWord } from '../text/words.ts';
+import { isGenericWord, isPrefixOfGenericWord } from '../text/words.ts';
 import type { ExpandedForm, ExpandedQuery } from './expand-query.ts';
 import type { PlaceMatch } from './match-place.ts';
 import { CONTEXT_SIMILARITY, DISTANCE_SCALE_KM, SIGNAL_WEIGHTS } from './weights.ts';
@@ -36,11 +36,16 @@ function listPatterns(form: ExpandedForm): string[] {
   return [...form.spellings.keys(), ...listPrefixPatterns(form)];
 }
 
+function listSelectivePatterns(form: ExpandedForm): string[] {
+  const words = [...form.spellings.keys()].filter((word) => !isGenericWord(word));
+  const isGenericPrefix = form.termIndexes.length > 1 && isPrefixOfGenericWord(form.text);
+  return isGenericPrefix ? words : [...words, ...listPrefixPatterns(form)];
+}
+
 /** A generic word alone selects tens of thousands of places, so it counts only in a query with no other word. */
 function buildWordCondition({ forms }: ExpandedQuery): SQL {
-  const patterns = forms.filter((form) => !form.isGeneric).flatMap(listPatterns);
-  const conditions =
-    patterns.length > 0 ? [hasAnyWord(patterns.filter((pattern) => !isGenericWord(pattern)))] : [];
+  const patterns = forms.filter((form) => !form.isGeneric).flatMap(listSelectivePatterns);
+  const conditions = patterns.length > 0 ? [hasAnyWord(patterns)] : [];
   const termForms = forms.filter((form) => form.termIndexes.length === 1);
   if (termForms.every((form) => form.isGeneric)) {
     conditions.push(sql.join(termForms.map(listPatterns).map(hasAnyWord), sql` AND `));
@@ -83,11 +88,10 @@ export function listAreaCandidates(
   query: ExpandedQuery,
   scope: SearchScope,
 ): Promise<Place[]> {
-  const isArea = inArray(kind, ['city', 'locality', 'post_office', 'pin_code']);
   return executor
     .select(PLACE_COLUMNS)
     .from(gazetteerPlaces)
-    .where(and(buildWordCondition(query), isArea, isPlaceInBox(scope.box)))
+    .where(and(buildWordCondition(query), inArray(kind, AREA_KINDS), isPlaceInBox(scope.box)))
     .orderBy(desc(estimateScore(query, scope.origin, [])), id)
     .limit(MAX_AREA_COUNT);
 }

@@ -1,5 +1,5 @@
 import { calculateDistanceKm } from '@tipahiya/shared';
-import { PLACE_KINDS } from '../place-kinds.ts';
+import { AREA_KINDS, PLACE_KINDS } from '../place-kinds.ts';
 import type { Place } from '../place.ts';
 import { buildPhoneticKey } from '../text/spelling.ts';
 
@@ -19,7 +19,7 @@ function buildNameKey({ searchNames, kind }: Place): string {
 }
 
 function isArea(place: Place): boolean {
-  return PLACE_KINDS[place.kind].radiusKm > 1;
+  return AREA_KINDS.includes(place.kind) || place.kind === 'airport';
 }
 
 function getMergeDistanceKm(kept: Place, other: Place): number {
@@ -28,10 +28,10 @@ function getMergeDistanceKm(kept: Place, other: Place): number {
 }
 
 function isDuplicate(kept: Place, other: Place): boolean {
-  return (
-    calculateDistanceKm(kept, other) <= getMergeDistanceKm(kept, other) &&
-    buildNameKey(kept) === buildNameKey(other)
-  );
+  if (calculateDistanceKm(kept, other) > getMergeDistanceKm(kept, other)) return false;
+  // Files disagree on the name of a renamed station, but two stations are never this close.
+  const areStations = kept.kind === 'railway_station' && other.kind === 'railway_station';
+  return areStations || buildNameKey(kept) === buildNameKey(other);
 }
 
 /** Returns the first `maxCount` of `places` that are not another record of an earlier one. */

@@ -18,8 +18,9 @@ const MIN_EDITED_KEY_LENGTH = 5;
 const MIN_PREFIX_KEY_LENGTH = 4;
 
 const MIN_SIMILARITY = 0.66;
-const MIN_JOINED_SIMILARITY = 0.75;
-const MIN_GENERIC_SIMILARITY = 0.9;
+const MIN_JOINED_SIMILARITY = 0.7;
+/** For generic words and short ones, which may only be respelt: "nagara", "sree". */
+const MIN_STRICT_SIMILARITY = 0.88;
 const MAX_SPELLING_COUNT = 24;
 
 export interface ExpandedForm extends QueryForm {
@@ -29,6 +30,7 @@ export interface ExpandedForm extends QueryForm {
 }
 
 export interface ExpandedQuery {
+  terms: QueryTerm[];
   forms: ExpandedForm[];
   /** Each term's share of the query. They add up to 1. */
   termWeights: number[];
@@ -52,7 +54,8 @@ function scoreSpelling({ text, isPrefix }: QueryForm, word: string): number {
 }
 
 function getMinSimilarity(formTerms: QueryTerm[]): number {
-  if (formTerms.every((term) => term.isGeneric)) return MIN_GENERIC_SIMILARITY;
+  if (formTerms.every((term) => term.isGeneric || term.word.length < MIN_EDITED_WORD_LENGTH))
+    return MIN_STRICT_SIMILARITY;
   return formTerms.length > 1 ? MIN_JOINED_SIMILARITY : MIN_SIMILARITY;
 }
 
@@ -108,5 +111,5 @@ export async function expandQuery(
   const lookups = queryForms.filter((form) => isCorrectableWord(form.text)).map(buildLookup);
   const wordsByText = await listDictionaryWords(executor, lookups, box);
   const forms = queryForms.map((form) => expandForm(form, terms, wordsByText.get(form.text) ?? []));
-  return { forms, termWeights: calculateTermWeights(terms, forms) };
+  return { terms, forms, termWeights: calculateTermWeights(terms, forms) };
 }

@@ -12,6 +12,8 @@ import {
 
 /** Scales the name coverage of an alias, so that a place with the query as its own name comes first. */
 const ALIAS_FACTOR = 0.93;
+/** Scales the name coverage for each gap between the matched terms: a long address has the words of many names. */
+const GAP_FACTOR = 0.7;
 
 /** The similarity of each matched term or word, by its index. */
 export type Similarities = Map<number, number>;
@@ -36,10 +38,12 @@ function scoreWord(form: ExpandedForm, word: string): number {
 }
 
 function scorePair(queryForm: ExpandedForm, nameForm: NameForm): number {
-  const isExact = queryForm.text === nameForm.text || queryForm.synonyms.includes(nameForm.text);
+  const isJoined = queryForm.termIndexes.length > 1;
+  const isExact =
+    queryForm.text === nameForm.text || (isJoined && queryForm.synonyms.includes(nameForm.text));
   if (nameForm.isAbbreviation) return isExact ? ABBREVIATION_SIMILARITY : 0;
   // Two joins would look alike through a shared word: "JP Nagar" and "JC Nagar".
-  if (queryForm.termIndexes.length > 1 && nameForm.wordCount > 1 && !isExact) return 0;
+  if (isJoined && nameForm.wordCount > 1 && !isExact) return 0;
   return scoreWord(queryForm, nameForm.text);
 }
 
@@ -82,14 +86,19 @@ export function calculateCoverage(weights: number[], similarities: Similarities)
   return matchedWeight / weights.reduce((sum, weight) => sum + weight, 0);
 }
 
+function countGaps(termSimilarities: Similarities): number {
+  const runCount = [...termSimilarities.keys()].filter((index) => !termSimilarities.has(index - 1)).length;
+  return Math.max(0, runCount - 1);
+}
+
 function matchName(query: ExpandedQuery, place: Place, searchName: string, isAlias: boolean): PlaceMatch {
   const words = searchName.split(' ');
   const abbreviations = place.importance >= MIN_ABBREVIATED_IMPORTANCE ? listAbbreviations(words) : [];
   const pairs = listFormPairs(query.forms, [...listWordForms(words), ...abbreviations]);
   const { termSimilarities, wordSimilarities } = alignForms(pairs);
   const wordWeights = words.map((word) => (isGenericWord(word) ? GENERIC_WORD_WEIGHT : 1));
-  const nameCoverage = calculateCoverage(wordWeights, wordSimilarities) * (isAlias ? ALIAS_FACTOR : 1);
-  return { place, termSimilarities, nameCoverage };
+  const factor = (isAlias ? ALIAS_FACTOR : 1) * GAP_FACTOR ** countGaps(termSimilarities);
+  return { place, termSimilarities, nameCoverage: factor * calculateCoverage(wordWeights, wordSimilarities) };
 }
 
 function matchImpliedWords(query: ExpandedQuery, place: Place): [number, number][] {

@@ -1,55 +1,46 @@
 import { calculateDistanceKm, type Coordinates } from '@tipahiya/shared';
-import { PLACE_KINDS } from '../place-kinds.ts';
 import type { Place } from '../place.ts';
+import { addContextTerms, calculateAreaCloseness, isNamedInFull, selectAddressAreas } from './context.ts';
 import type { ExpandedQuery } from './expand-query.ts';
-import { calculateCoverage, mergeSimilarities, type PlaceMatch } from './match-place.ts';
-import { CONTEXT_SIMILARITY, DISTANCE_SCALE_KM, SIGNAL_WEIGHTS } from './weights.ts';
+import { calculateCoverage, type PlaceMatch } from './match-place.ts';
+import { DISTANCE_SCALE_KM, SIGNAL_WEIGHTS } from './weights.ts';
 
-const MIN_NAMED_COVERAGE = 0.72;
-const MIN_QUERY_COVERAGE = 0.55;
+const MIN_QUERY_COVERAGE = 0.45;
+/** Among all the villages beyond this distance, some resemble any query. */
+const OUT_OF_TOWN_KM = 50;
+const MIN_OUT_OF_TOWN_QUERY_COVERAGE = 0.8;
 /** A place that scores this much less than the best one is not worth showing. */
 const MAX_SCORE_GAP = 0.35;
+
 const AGREEMENT_RADIUS_KM = 1.5;
+/** The number of neighbours at which the agreement is one half. */
+const HALF_AGREEMENT_COUNT = 3;
+
+/** A rider who types the whole name of a city knows that it is far. */
+const NAMED_CITY_DISTANCE_FACTOR = 0.2;
+const MIN_NAMED_CITY_COVERAGE = 0.9;
 
 type Signals = Record<keyof typeof SIGNAL_WEIGHTS, number>;
-
-/** Tells whether the query has all of the place's name, whatever else it has. */
-export function isNamedInFull(match: PlaceMatch): boolean {
-  return match.nameCoverage >= MIN_NAMED_COVERAGE;
-}
-
-/** Returns the terms that `context` explains by lying around `place`: "Rajajinagar" in "Orion Mall Rajajinagar". */
-function listContextSimilarities(place: Place, context: PlaceMatch): [number, number][] {
-  const { radiusKm } = PLACE_KINDS[context.place.kind];
-  if (radiusKm < PLACE_KINDS[place.kind].radiusKm) return [];
-  const relativeDistance = calculateDistanceKm(place, context.place) / radiusKm;
-  if (relativeDistance > 1) return [];
-  const factor = CONTEXT_SIMILARITY * (1 - 0.2 * relativeDistance);
-  return [...context.termSimilarities].map(([index, similarity]) => [index, similarity * factor]);
-}
-
-function calculateQueryCoverage(query: ExpandedQuery, match: PlaceMatch, contexts: PlaceMatch[]): number {
-  const contextSimilarities = contexts
-    .filter((context) =>
-      [...match.termSimilarities.keys()].some((index) => !context.termSimilarities.has(index)),
-    )
-    .flatMap((context) => listContextSimilarities(match.place, context));
-  return calculateCoverage(
-    query.termWeights,
-    mergeSimilarities([...match.termSimilarities, ...contextSimilarities]),
-  );
-}
 
 /** A well-known place lends its name to stops, shops and roads around it; a misplaced record stands alone. */
 function calculateAgreement(match: PlaceMatch, matches: PlaceMatch[]): number {
   const neighbourCount = matches
     .filter((other) => other !== match)
-    .reduce(
-      (sum, other) =>
-        sum + Math.max(0, 1 - calculateDistanceKm(match.place, other.place) / AGREEMENT_RADIUS_KM),
-      0,
-    );
-  return neighbourCount / (neighbourCount + 3);
+    .map((other) => Math.max(0, 1 - calculateDistanceKm(match.place, other.place) / AGREEMENT_RADIUS_KM))
+    .reduce((sum, closeness) => sum + closeness, 0);
+  return neighbourCount / (neighbourCount + HALF_AGREEMENT_COUNT);
+}
+
+function scaleDistance({ place, nameCoverage }: PlaceMatch, distanceKm: number): number {
+  const isNamedCity = place.kind === 'city' && nameCoverage >= MIN_NAMED_CITY_COVERAGE;
+  return Math.log1p(distanceKm / DISTANCE_SCALE_KM) * (isNamedCity ? NAMED_CITY_DISTANCE_FACTOR : 1);
+}
+
+/** An area stays plausible when the rest of the address is unknown, so that the rider can move the pin from there. */
+function isPlausible(match: PlaceMatch, queryCoverage: number, distanceKm: number): boolean {
+  if (distanceKm > OUT_OF_TOWN_KM && match.place.kind !== 'city')
+    return queryCoverage >= MIN_OUT_OF_TOWN_QUERY_COVERAGE;
+  return queryCoverage >= MIN_QUERY_COVERAGE || isNamedInFull(match);
 }
 
 function calculateScore(signals: Signals): number {
@@ -57,24 +48,27 @@ function calculateScore(signals: Signals): number {
   return names.reduce((score, name) => score + SIGNAL_WEIGHTS[name] * signals[name], 0);
 }
 
-/** Returns the matches that are worth showing, best first. */
+/** Returns the places that are worth showing, best first. */
 export function rankMatches(
   query: ExpandedQuery,
   matches: PlaceMatch[],
   origin: Coordinates | null,
 ): Place[] {
   const contexts = matches.filter(isNamedInFull);
+  const addressAreas = selectAddressAreas(query, contexts);
   const scoredPlaces = matches.flatMap((match) => {
     const { place, nameCoverage } = match;
-    const queryCoverage = calculateQueryCoverage(query, match, contexts);
-    if (queryCoverage < MIN_QUERY_COVERAGE && !isNamedInFull(match)) return [];
+    const distanceKm = origin === null ? 0 : calculateDistanceKm(origin, place);
+    const queryCoverage = calculateCoverage(query.termWeights, addContextTerms(match, contexts));
+    if (!isPlausible(match, queryCoverage, distanceKm)) return [];
     const score = calculateScore({
       queryCoverage,
       nameCoverage,
       importance: place.importance,
+      namedArea: calculateAreaCloseness(place, addressAreas),
       agreement: calculateAgreement(match, matches),
       imported: Number(place.isImported),
-      distance: origin === null ? 0 : Math.log1p(calculateDistanceKm(origin, place) / DISTANCE_SCALE_KM),
+      distance: scaleDistance(match, distanceKm),
     });
     return [{ place, score }];
   });

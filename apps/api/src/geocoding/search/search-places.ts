@@ -2,11 +2,12 @@ import { calculateBoundingBox, type BoundingBox, type Executor } from '@tipahiya
 import { calculateDistanceKm, MAX_ROUTE_DISTANCE_KM, type Coordinates } from '@tipahiya/shared';
 import type { Place } from '../place.ts';
 import { listAreaCandidates, listCandidates, type SearchScope } from './candidates.repository.ts';
+import { isNamedInFull } from './context.ts';
 import { removeDuplicates } from './duplicates.ts';
 import { expandQuery, type ExpandedQuery } from './expand-query.ts';
 import { matchPlace, type PlaceMatch } from './match-place.ts';
 import { parseQuery } from './parse-query.ts';
-import { isNamedInFull, rankMatches } from './ranking.ts';
+import { rankMatches } from './ranking.ts';
 
 const MAX_RESULT_COUNT = 8;
 const MAX_NAMED_AREA_COUNT = 12;
@@ -18,7 +19,7 @@ async function findNamedAreas(
   query: ExpandedQuery,
   scope: SearchScope,
 ): Promise<PlaceMatch[]> {
-  if (query.termWeights.length === 1) return [];
+  if (query.terms.length === 1) return [];
   const areas = await listAreaCandidates(executor, query, scope);
   return areas
     .map((area) => matchPlace(query, area))

@@ -3,6 +3,7 @@ export const SIGNAL_WEIGHTS = {
   queryCoverage: 1,
   nameCoverage: 0.25,
   importance: 0.25,
+  namedArea: 0.2,
   agreement: 0.08,
   imported: 0.04,
   distance: -0.09,
@@ -14,7 +15,7 @@ export const DISTANCE_SCALE_KM = 10;
 /** The weight of a generic word ("road", "nagar"), where any other word has 1. */
 export const GENERIC_WORD_WEIGHT = 0.4;
 /** The weight of a term after the first comma, relative to one before it. */
-export const LATER_SEGMENT_WEIGHT = 0.6;
+export const LATER_SEGMENT_WEIGHT = 0.5;
 
 // The similarity of each kind of match, where an identical word has 1.
 export const SYNONYM_SIMILARITY = 0.98;

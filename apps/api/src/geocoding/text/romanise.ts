@@ -21,6 +21,9 @@ const TAMIL_REPLACEMENTS: Replacements = [
 const ISO_REPLACEMENTS: Replacements = [
   [/ch?/g, 'ch'],
   [/[śṣ]/g, 'sh'],
+  // Sanscript leaves the nukta of ड़ and ঢ় in place, after an inherent vowel.
+  [/ḍ(h?)a[\u093c\u09bc]/g, 'r$1'],
+  [/a[\u093c\u09bc](?=[āiīuūēō])/g, ''],
   [/r\u0325/g, 'ri'],
   [/m\u0310|ṁ(?![pbm]|$)/g, 'n'],
 ];

@@ -18,7 +18,7 @@ const SPELLING_FOLDS: [RegExp, string][] = [
   [/ee|y/g, 'i'],
   [/oo/g, 'u'],
   [/(.)\1+/g, '$1'],
-  [/(?<=...)a$/, ''],
+  [/(?<=...)[au]$/, ''],
 ];
 
 /** Maps a consonant of a folded word to one that it is often confused with. */

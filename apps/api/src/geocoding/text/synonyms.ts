@@ -27,8 +27,12 @@ const ADDRESS_WORDS = `
   cantonment, cantt, cant
   international, intl
   nagar, ngr
-  layout, lyt, badavane
-  block, blk
+  layout, lyt, badavane, लेआउट, ಲೇಔಟ್, லேஅவுட்
+  town, टाउन, ಟೌನ್, டவுன்
+  village, gaon, गांव, गाव
+  new, नई, न्यू, ಹೊಸ
+  old, पुरानी, ಹಳೆ
+  block, blk, bk
   sector, sec, sect
   phase, ph, फेज
   extension, extn, ext

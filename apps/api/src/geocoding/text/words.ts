@@ -1,20 +1,21 @@
 import { romaniseText } from './romanise.ts';
 
 const MAX_WORD_LENGTH = 40;
-const MAX_ACRONYM_LENGTH = 7;
+export const MAX_ACRONYM_LENGTH = 7;
 
 /** The endings of English, Kannada, Hindi, Telugu and Tamil ordinals, after romanisation. */
 const ORDINAL_PATTERN = /(?<=\d)(st|nd|rd|th| ?ne|van?| ?vadu)\b/g;
-const STOP_WORDS = new Set(['and', 'for', 'no', 'number', 'of', 'the']);
+const STOP_WORDS = new Set(['and', 'at', 'for', 'in', 'near', 'no', 'number', 'of', 'opp', 'the']);
 
 /** Words that so many names share that they cannot identify a place by themselves. */
 const GENERIC_WORDS = new Set(
   `road street marg salai lane avenue highway cross main circle chowk junction signal flyover bridge gate
    nagar nagara layout colony block sector phase stage pocket extension enclave village city town area estate
-   east west north south new old sri shri shree dr
+   east west north south new old sri shri shree dr nr
    station railway metro bus stop stand terminal terminus depot line platform international
    hospital clinic school college university temple park mall market hotel restaurant bank office
-   apartment apartments society building complex tower towers centre center`.split(/\s+/),
+   apartment apartments residency society building complex tower towers centre center
+   mainroad crossroad busstand busstop`.split(/\s+/),
 );
 
 export function isNumber(word: string): boolean {
@@ -45,7 +46,10 @@ export function splitWords(text: string): string[] {
     .replace(ORDINAL_PATTERN, '')
     .replace(/(?<=\b[a-z])[. ]+(?=[a-z]\b)/g, '')
     .match(/\p{L}+|\d+/gu);
-  return (words ?? []).filter((word) => word.length <= MAX_WORD_LENGTH && !STOP_WORDS.has(word));
+  // A stop word at the end may be the start of "Andheri" or "Noida".
+  return (words ?? [])
+    .filter((word, index, { length }) => index === length - 1 || !STOP_WORDS.has(word))
+    .filter((word) => word.length <= MAX_WORD_LENGTH);
 }
 
 /** Consecutive words of a name, written as one word. */
@@ -73,8 +77,10 @@ export function listAbbreviations(words: string[]): NameForm[] {
   for (const word of words.slice(0, MAX_ACRONYM_LENGTH)) {
     if (!/^[a-z]+$/.test(word)) break;
     const form = { startIndex: 0, wordCount: initials.length + 1, isAbbreviation: true };
-    if (initials !== '')
-      forms.push({ ...form, text: initials + word.charAt(0) }, { ...form, text: initials + word });
+    if (initials !== '') forms.push({ ...form, text: initials + word });
+    // Connaught Place is "CP", but nobody calls Rajaji Nagar "RN".
+    if (initials.length >= (isGenericWord(word) ? 2 : 1))
+      forms.push({ ...form, text: initials + word.charAt(0) });
     initials += word.charAt(0);
   }
   return forms;
