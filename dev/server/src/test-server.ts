@@ -3,6 +3,7 @@ import { applyMigrations, Database } from '@tipahiya/database';
 import type { RequestHandler } from 'express';
 import { createDatabaseConsole, type DatabaseConsole } from './database-console.ts';
 import { createTemporaryDatabase } from './databases.ts';
+import { ClockAdapter } from './fakes/clock-adapter.ts';
 import { FakeClock } from './fakes/fake-clock.ts';
 import { FixedGeocoder } from './fakes/fixed-geocoder.ts';
 import { RecordingPushSender, type PushMessage } from './fakes/recording-push-sender.ts';
@@ -55,7 +56,7 @@ export async function startTestServer(options: TestServerOptions = {}): Promise<
   const pushMessages: PushMessage[] = [];
   const logLines: string[] = [];
   const adapters: ServerAdapters = {
-    clock,
+    clock: new ClockAdapter(clock),
     smsSender,
     logDestination: { write: (line) => logLines.push(line) },
     createPushSender: (channels) =>

@@ -38,8 +38,9 @@ export class InProcessRealtimeClient implements RealtimeClient {
     return () => this.listeners.off(name, listener);
   }
 
-  sendPing(location: Coordinates): void {
+  sendPing(location: Coordinates): Promise<boolean> {
     this.connection?.sendPing(location);
+    return Promise.resolve(this.isConnected());
   }
 
   /** Cuts or restores this client's network. */

@@ -12,7 +12,7 @@ export interface Search {
 /** What the development tools need from either server besides its public API. Phone numbers are in E.164 format. */
 export interface DevelopmentBackend extends Pick<DatabaseConsole, 'setVerification' | 'setMeterTariff'> {
   url: string;
-  clock: Clock;
+  clock: Pick<Clock, 'getCurrentTime' | 'repeatTask'>;
   smsSender: RecordingSmsSender;
   /** Finds only a user who has a role. */
   findUserId: (phone: string) => Promise<string | undefined>;
