@@ -1,10 +1,16 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
+import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
-import { DatabaseConnectionError } from './errors.ts';
+import { DatabaseConnectionError, isDatabaseUnavailable } from './errors.ts';
 
 /** Runs queries, either on the pool or inside one transaction. */
 export type Executor = NodePgDatabase;
+
+export interface PreparableQuery<Result> {
+  execute(): Promise<Result>;
+  prepare(name: string): PgPreparedQuery<PreparedQueryConfig & { execute: Result }>;
+}
 
 const CONNECTION_TIMEOUT_MS = 3000;
 
@@ -61,6 +67,8 @@ export class Database {
       isTransactionOpen = false;
       return result;
     } catch (error) {
+      // ROLLBACK would wait for a second timeout. Destroying the connection rolls back too.
+      if (isDatabaseUnavailable(error)) throw error;
       await transaction.execute(sql`ROLLBACK`);
       isTransactionOpen = false;
       throw error;

@@ -4,9 +4,7 @@ import { SERVER_ADAPTERS, type ServerAdapters } from '../server-adapters.ts';
 import { Clock } from './clock.ts';
 import { CONFIG, type Config } from './config.ts';
 import { LOGGER, type Logger } from './logger.ts';
-
-// Bounds the wait for a database that accepts a query and never answers.
-const QUERY_TIMEOUT_MS = 10_000;
+import { SERVER_POOL_CONFIG } from './pool-config.ts';
 
 @Module({})
 export class CommonModule implements OnApplicationShutdown {
@@ -14,8 +12,8 @@ export class CommonModule implements OnApplicationShutdown {
 
   static register(config: Config, adapters: ServerAdapters, logger: Logger): DynamicModule {
     const database = new Database(config.DATABASE_URL, {
+      ...SERVER_POOL_CONFIG,
       max: config.DATABASE_POOL_SIZE,
-      query_timeout: QUERY_TIMEOUT_MS,
     });
     const providers = [
       { provide: CONFIG, useValue: config },

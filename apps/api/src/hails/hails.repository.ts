@@ -2,14 +2,14 @@ import {
   defineStatement,
   hails,
   IS_PENDING_HAIL,
-  IS_SEARCHING_TRIP,
   trips,
   type Executor,
   type HailRow,
+  type PreparableQuery,
   type TripRow,
 } from '@tipahiya/database';
 import type { PreviousHail } from '@tipahiya/shared';
-import { and, eq, gt, inArray, lte, sql } from 'drizzle-orm';
+import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 
 export type HailRecipient = Pick<HailRow, 'id' | 'driverId' | 'pickupDistanceKm'>;
 
@@ -22,7 +22,12 @@ export interface HailBatch {
 }
 
 export type ExpiredHail = Pick<HailRow, 'id' | 'tripId' | 'driverId'>;
-const EXPIRED_HAIL_COLUMNS = { id: hails.id, tripId: hails.tripId, driverId: hails.driverId };
+
+const IS_OPEN_HAIL_OF_DRIVER = and(
+  eq(hails.driverId, sql.placeholder('driverId')),
+  gt(hails.expiresAt, sql.placeholder('now')),
+  IS_PENDING_HAIL,
+);
 
 export async function insertHails(
   executor: Executor,
@@ -37,15 +42,20 @@ export async function insertHails(
     )`);
 }
 
+const getDriverHailStatement = defineStatement((executor) =>
+  executor
+    .select()
+    .from(hails)
+    .where(and(eq(hails.id, sql.placeholder('hailId')), eq(hails.driverId, sql.placeholder('driverId'))))
+    .prepare('find_driver_hail'),
+);
+
 export async function findDriverHail(
   executor: Executor,
   driverId: string,
   hailId: string,
 ): Promise<HailRow | undefined> {
-  const [hail] = await executor
-    .select()
-    .from(hails)
-    .where(and(eq(hails.id, hailId), eq(hails.driverId, driverId)));
+  const [hail] = await getDriverHailStatement(executor).execute({ hailId, driverId });
   return hail;
 }
 
@@ -53,24 +63,20 @@ const getPendingHailsStatement = defineStatement((executor) =>
   executor
     .select({ hail: hails, trip: trips })
     .from(hails)
-    .innerJoin(trips, and(eq(trips.id, hails.tripId), IS_SEARCHING_TRIP))
-    .where(
-      and(
-        eq(hails.driverId, sql.placeholder('driverId')),
-        gt(hails.expiresAt, sql.placeholder('now')),
-        IS_PENDING_HAIL,
-      ),
-    )
+    .innerJoin(trips, eq(trips.id, hails.tripId))
+    .where(IS_OPEN_HAIL_OF_DRIVER)
     .orderBy(hails.expiresAt)
     .prepare('list_pending_hails'),
 );
 
-export function listPendingHails(
+export async function listPendingHails(
   executor: Executor,
   driverId: string,
   now: Date,
 ): Promise<{ hail: HailRow; trip: TripRow }[]> {
-  return getPendingHailsStatement(executor).execute({ driverId, now });
+  const rows = await getPendingHailsStatement(executor).execute({ driverId, now });
+  // In SQL, this condition would let the planner start from all searching trips instead of from the driver's hails.
+  return rows.filter(({ trip }) => trip.status === 'searching');
 }
 
 export function listTripHails(executor: Executor, tripId: string): Promise<PreviousHail[]> {
@@ -80,12 +86,23 @@ export function listTripHails(executor: Executor, tripId: string): Promise<Previ
     .where(eq(hails.tripId, tripId));
 }
 
-/** Returns false when the hail is no longer pending. */
-export async function markHailAccepted(executor: Executor, hailId: string, now: Date): Promise<boolean> {
-  const { rowCount } = await executor
+const getAcceptHailStatement = defineStatement((executor) =>
+  executor
     .update(hails)
     .set({ response: 'accepted' })
-    .where(and(eq(hails.id, hailId), IS_PENDING_HAIL, gt(hails.expiresAt, now)));
+    .where(
+      and(
+        eq(hails.id, sql.placeholder('hailId')),
+        IS_PENDING_HAIL,
+        gt(hails.expiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('accept_hail'),
+);
+
+/** Returns false when the hail is no longer pending. */
+export async function markHailAccepted(executor: Executor, hailId: string, now: Date): Promise<boolean> {
+  const { rowCount } = await getAcceptHailStatement(executor).execute({ hailId, now });
   return rowCount === 1;
 }
 
@@ -96,13 +113,21 @@ export async function markHailIgnored(executor: Executor, hailId: string): Promi
     .where(and(eq(hails.id, hailId), IS_PENDING_HAIL));
 }
 
-/** While the trip is searching, `executor` must hold its row lock, or two such updates can deadlock. */
-export function expireTripHails(executor: Executor, tripId: string): Promise<ExpiredHail[]> {
+function buildExpiryQuery(executor: Executor, ...conditions: SQL[]): PreparableQuery<ExpiredHail[]> {
   return executor
     .update(hails)
     .set({ response: 'expired' })
-    .where(and(eq(hails.tripId, tripId), IS_PENDING_HAIL))
-    .returning(EXPIRED_HAIL_COLUMNS);
+    .where(and(IS_PENDING_HAIL, ...conditions))
+    .returning({ id: hails.id, tripId: hails.tripId, driverId: hails.driverId });
+}
+
+const getExpireTripHailsStatement = defineStatement((executor) =>
+  buildExpiryQuery(executor, eq(hails.tripId, sql.placeholder('tripId'))).prepare('expire_trip_hails'),
+);
+
+/** While the trip is searching, `executor` must hold its row lock, or two such updates can deadlock. */
+export function expireTripHails(executor: Executor, tripId: string): Promise<ExpiredHail[]> {
+  return getExpireTripHailsStatement(executor).execute({ tripId });
 }
 
 /** `transaction` must hold the trip's row lock, or two such updates can deadlock. */
@@ -111,23 +136,21 @@ export function expireTimedOutHails(
   tripId: string,
   now: Date,
 ): Promise<ExpiredHail[]> {
-  return transaction
-    .update(hails)
-    .set({ response: 'expired' })
-    .where(and(eq(hails.tripId, tripId), IS_PENDING_HAIL, lte(hails.expiresAt, now)))
-    .returning(EXPIRED_HAIL_COLUMNS);
+  return buildExpiryQuery(transaction, eq(hails.tripId, tripId), lte(hails.expiresAt, now)).execute();
 }
 
-/** Skips locked hails: their trip's own transaction is expiring them, and waiting for it could deadlock. */
-export function expireDriverHails(executor: Executor, driverId: string, now: Date): Promise<ExpiredHail[]> {
+const getExpireDriverHailsStatement = defineStatement((executor) => {
   const unlockedHailIds = executor
     .select({ id: hails.id })
     .from(hails)
-    .where(and(eq(hails.driverId, driverId), gt(hails.expiresAt, now), IS_PENDING_HAIL))
+    .where(IS_OPEN_HAIL_OF_DRIVER)
     .for('update', { skipLocked: true });
-  return executor
-    .update(hails)
-    .set({ response: 'expired' })
-    .where(inArray(hails.id, unlockedHailIds))
-    .returning(EXPIRED_HAIL_COLUMNS);
+  return buildExpiryQuery(executor, sql`${hails.id} = ANY(ARRAY${unlockedHailIds})`).prepare(
+    'expire_driver_hails',
+  );
+});
+
+/** Skips locked hails: their trip's own transaction is expiring them, and waiting for it could deadlock. */
+export function expireDriverHails(executor: Executor, driverId: string, now: Date): Promise<ExpiredHail[]> {
+  return getExpireDriverHailsStatement(executor).execute({ driverId, now });
 }

@@ -1,15 +1,15 @@
 import {
+  ACTIVE_TRIP_DRIVER_ID,
   calculateBoundingBox,
   defineStatement,
   driverLocations,
   driverProfiles,
-  IS_ACTIVE_TRIP,
   listGridCells,
   trips,
   type Executor,
 } from '@tipahiya/database';
 import { calculateDistanceKm, type Coordinates, type Mode } from '@tipahiya/shared';
-import { and, between, eq, gt, notExists, sql } from 'drizzle-orm';
+import { and, between, eq, gt, isNull, sql } from 'drizzle-orm';
 
 export interface NearbyDriver {
   driverId: string;
@@ -25,10 +25,10 @@ interface NearbyDriversQuery {
 }
 
 const getDriversInBoxStatement = defineStatement((executor) => {
-  const activeTrip = executor
+  const activeTripId = executor
     .select({ id: trips.id })
     .from(trips)
-    .where(and(eq(trips.driverId, driverLocations.driverId), IS_ACTIVE_TRIP));
+    .where(eq(ACTIVE_TRIP_DRIVER_ID, driverLocations.driverId));
   return executor
     .select({ driverId: driverLocations.driverId, lat: driverLocations.lat, lng: driverLocations.lng })
     .from(driverLocations)
@@ -42,7 +42,8 @@ const getDriversInBoxStatement = defineStatement((executor) => {
         eq(driverProfiles.mode, sql.placeholder('mode')),
         // A check constraint guarantees that an online driver is verified.
         sql`${driverProfiles.online}`,
-        notExists(activeTrip),
+        // One index lookup per driver. NOT EXISTS is planned as a join, which may read every active trip per driver.
+        isNull(activeTripId),
       ),
     )
     .prepare('list_drivers_in_box');

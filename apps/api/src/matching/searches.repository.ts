@@ -1,4 +1,5 @@
 import {
+  defineStatement,
   IS_SEARCHING_TRIP,
   trips,
   type DriverProfileRow,
@@ -6,7 +7,7 @@ import {
   type NewTripRow,
   type TripRow,
 } from '@tipahiya/database';
-import { and, eq, gt, lte } from 'drizzle-orm';
+import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { NEXT_TRIP_VERSION } from '../trips/trips.repository.ts';
 
 /** Returns undefined when the id exists or the rider has an active trip. */
@@ -27,6 +28,27 @@ export async function lockDueSearch(transaction: Executor, now: Date): Promise<T
   return trip;
 }
 
+const getAssignDriverStatement = defineStatement((executor) =>
+  executor
+    .update(trips)
+    .set({
+      status: 'accepted',
+      acceptedAt: sql`${sql.placeholder('now')}`,
+      driverId: sql`${sql.placeholder('userId')}`,
+      vehicleNo: sql`${sql.placeholder('vehicleNo')}`,
+      badgeNo: sql`${sql.placeholder('badgeNo')}`,
+      version: NEXT_TRIP_VERSION,
+    })
+    .where(
+      and(
+        eq(trips.id, sql.placeholder('tripId')),
+        IS_SEARCHING_TRIP,
+        gt(trips.searchExpiresAt, sql.placeholder('now')),
+      ),
+    )
+    .prepare('assign_driver'),
+);
+
 /** Returns false when the trip is no longer searching. Violates a unique index when the driver has an active trip. */
 export async function assignDriver(
   transaction: Executor,
@@ -34,16 +56,6 @@ export async function assignDriver(
   driver: DriverProfileRow,
   now: Date,
 ): Promise<boolean> {
-  const { rowCount } = await transaction
-    .update(trips)
-    .set({
-      status: 'accepted',
-      acceptedAt: now,
-      driverId: driver.userId,
-      vehicleNo: driver.vehicleNo,
-      badgeNo: driver.badgeNo,
-      version: NEXT_TRIP_VERSION,
-    })
-    .where(and(eq(trips.id, tripId), IS_SEARCHING_TRIP, gt(trips.searchExpiresAt, now)));
+  const { rowCount } = await getAssignDriverStatement(transaction).execute({ ...driver, tripId, now });
   return rowCount === 1;
 }

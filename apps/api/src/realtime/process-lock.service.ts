@@ -7,6 +7,8 @@ const LOCK_KEY = sql`hashtext('tipahiya server')`;
 const LOCK_NOT_AVAILABLE_SQLSTATE = '55P03';
 // Long enough for PostgreSQL to notice that the previous process has exited.
 const LOCK_TIMEOUT_MS = 2000;
+// Frees the lock of a host that lost power or its network, whose connection PostgreSQL would keep for hours.
+const IDLE_SESSION_TIMEOUT_MS = 20_000;
 
 /**
  * Without Redis, a process cannot reach another's sockets, and a second process would silently lose hails. So such a
@@ -14,7 +16,7 @@ const LOCK_TIMEOUT_MS = 2000;
  */
 @Injectable()
 export class ProcessLockService implements OnModuleInit, OnApplicationShutdown {
-  /** One connection that never idles out, because the lock lasts as long as its connection. */
+  /** One connection that the pool keeps open, because the lock lasts as long as its connection. */
   private readonly lockDatabase: Database;
 
   constructor(@Inject(CONFIG) private readonly config: Config) {
@@ -23,6 +25,7 @@ export class ProcessLockService implements OnModuleInit, OnApplicationShutdown {
       min: 1,
       lock_timeout: LOCK_TIMEOUT_MS,
       query_timeout: 2 * LOCK_TIMEOUT_MS,
+      options: `-c idle_session_timeout=${IDLE_SESSION_TIMEOUT_MS}`,
     });
   }
 

@@ -1,6 +1,6 @@
 import { applyDecorators, createParamDecorator, type ExecutionContext } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
-import { ApiSecurity } from '@nestjs/swagger';
+import { ApiExtension, ApiSecurity } from '@nestjs/swagger';
 import type { Role } from '@tipahiya/shared';
 import type { Request } from 'express';
 import type { Session } from './sessions.repository.ts';
@@ -13,7 +13,7 @@ export interface AuthenticatedRequest extends Request {
 export const AccessMetadata = Reflector.createDecorator<Role | 'anonymous'>();
 
 export function RequireRole(role: Role): ClassDecorator & MethodDecorator {
-  return AccessMetadata(role);
+  return applyDecorators(AccessMetadata(role), ApiExtension('x-required-role', role));
 }
 
 export function AllowAnonymous(): ClassDecorator & MethodDecorator {

@@ -1,4 +1,4 @@
-import { IS_ACTIVE_TRIP, trips, type Executor, type TripRow } from '@tipahiya/database';
+import { ACTIVE_TRIP_DRIVER_ID, trips, type Executor, type TripRow } from '@tipahiya/database';
 import type { Coordinates } from '@tipahiya/shared';
 import { and, eq, not, sql } from 'drizzle-orm';
 
@@ -9,7 +9,7 @@ export interface Ping extends Coordinates {
 
 export type TrackedTrip = Pick<
   TripRow,
-  'id' | 'riderId' | 'vehicleNo' | 'status' | 'pickupLat' | 'pickupLng' | 'nearbyNotified'
+  'id' | 'version' | 'riderId' | 'vehicleNo' | 'status' | 'pickupLat' | 'pickupLng' | 'nearbyNotified'
 > & { driverId: string };
 
 /**
@@ -17,11 +17,12 @@ export type TrackedTrip = Pick<
  * their key, so that two concurrent batches cannot deadlock. A ping from a user with no driver profile is dropped.
  */
 export async function storePings(executor: Executor, pings: Ping[]): Promise<TrackedTrip[]> {
+  const driverIds = sql`${sql.param(pings.map((ping) => ping.driverId))}::uuid[]`;
   const { rows } = await executor.execute<TrackedTrip>(sql`
     WITH stored AS (
       INSERT INTO driver_locations (driver_id, lat, lng, updated_at)
       SELECT pings.* FROM unnest(
-        ${sql.param(pings.map((ping) => ping.driverId))}::uuid[],
+        ${driverIds},
         ${sql.param(pings.map((ping) => ping.lat))}::float8[],
         ${sql.param(pings.map((ping) => ping.lng))}::float8[],
         ${sql.param(pings.map((ping) => ping.receivedAt.toISOString()))}::timestamptz[]
@@ -30,12 +31,11 @@ export async function storePings(executor: Executor, pings: Ping[]): Promise<Tra
       ORDER BY pings.driver_id
       ON CONFLICT (driver_id) DO UPDATE SET lat = excluded.lat, lng = excluded.lng, updated_at = excluded.updated_at
         WHERE driver_locations.updated_at <= excluded.updated_at
-      RETURNING driver_id
     )
-    SELECT id, rider_id AS "riderId", driver_id AS "driverId", vehicle_no AS "vehicleNo", status,
+    SELECT id, version, rider_id AS "riderId", driver_id AS "driverId", vehicle_no AS "vehicleNo", status,
       pickup_lat AS "pickupLat", pickup_lng AS "pickupLng", nearby_notified AS "nearbyNotified"
-    FROM trips JOIN stored USING (driver_id)
-    WHERE ${IS_ACTIVE_TRIP}`);
+    FROM trips
+    WHERE ${ACTIVE_TRIP_DRIVER_ID} = ANY(${driverIds})`);
   return rows;
 }
 

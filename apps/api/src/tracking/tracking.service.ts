@@ -11,7 +11,6 @@ import { LOGGER, type Logger } from '../common/logger.ts';
 import { HailsService } from '../hails/hails.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
-import { findActiveTrip } from '../trips/trips.repository.ts';
 import { PingBatcher, type PingBatch } from './ping-batcher.ts';
 import { markNearbyNotified, storePings, type Ping, type TrackedTrip } from './tracking.repository.ts';
 
@@ -33,15 +32,17 @@ export class TrackingService implements OnApplicationShutdown {
     @Inject(LOGGER) private readonly logger: Logger,
   ) {}
 
-  /** Resolves when the ping is stored. Its time is the server's, so that a wrong phone clock has no effect. */
-  recordPing(driverId: string, { lat, lng }: Coordinates): Promise<void> {
-    return this.batcher.addPing({ driverId, lat, lng, receivedAt: this.clock.getCurrentTime() });
+  /** Resolves to the driver's active trip when the ping is stored. */
+  async recordPing(driverId: string, { lat, lng }: Coordinates): Promise<TrackedTrip | undefined> {
+    // The time is the server's, so that a wrong phone clock has no effect.
+    const receivedAt = this.clock.getCurrentTime();
+    const tripsByDriverId = await this.batcher.addPing({ driverId, lat, lng, receivedAt });
+    return tripsByDriverId.get(driverId);
   }
 
   /** For a driver whose socket is down: also returns what the socket would have delivered. */
   async recordHttpPing(driverId: string, location: Coordinates): Promise<PingResponse> {
-    await this.recordPing(driverId, location);
-    const activeTrip = await findActiveTrip(this.database.executor, driverId);
+    const activeTrip = await this.recordPing(driverId, location);
     if (activeTrip) return { hails: [], tripVersion: activeTrip.version };
     return { hails: await this.hailsService.listPendingHails(driverId), tripVersion: null };
   }
@@ -50,12 +51,14 @@ export class TrackingService implements OnApplicationShutdown {
     await this.batcher.waitUntilIdle();
   }
 
-  private async processBatch(batch: PingBatch): Promise<void> {
+  private async processBatch(batch: PingBatch): Promise<Map<string, TrackedTrip>> {
     try {
-      for (const trip of await storePings(this.database.executor, [...batch.values()])) {
+      const trips = await storePings(this.database.executor, [...batch.values()]);
+      for (const trip of trips) {
         const ping = batch.get(trip.driverId);
         if (ping) await this.forwardPingToRider(trip, ping);
       }
+      return new Map(trips.map((trip) => [trip.driverId, trip]));
     } catch (error) {
       this.logger.error({ error, pingCount: batch.size }, 'ping batch failed');
       throw error;

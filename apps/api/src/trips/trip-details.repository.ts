@@ -9,13 +9,14 @@ import {
   type DriverLocationRow,
   type DriverProfileRow,
   type Executor,
+  type PreparableQuery,
   type RatingRow,
   type TripRow,
   type UserRow,
 } from '@tipahiya/database';
 import type { Role } from '@tipahiya/shared';
 import { and, desc, eq, inArray, isNotNull, sql, type SQL } from 'drizzle-orm';
-import { alias, type PgPreparedQuery, type PreparedQueryConfig } from 'drizzle-orm/pg-core';
+import { alias } from 'drizzle-orm/pg-core';
 
 /** A trip with the related rows that its responses need. */
 export interface TripDetails {
@@ -27,15 +28,10 @@ export interface TripDetails {
   rating: RatingRow | null;
 }
 
-interface TripDetailsQuery {
-  execute(): Promise<TripDetails[]>;
-  prepare(name: string): PgPreparedQuery<PreparedQueryConfig & { execute: TripDetails[] }>;
-}
-
 const riders = alias(users, 'riders');
 const drivers = alias(users, 'drivers');
 
-function buildDetailsQuery(executor: Executor, condition: SQL): TripDetailsQuery {
+function buildDetailsQuery(executor: Executor, condition: SQL): PreparableQuery<TripDetails[]> {
   return executor
     .select({
       trip: trips,

@@ -1,5 +1,12 @@
-import { defineStatement, IS_ACTIVE_TRIP, trips, type Executor, type TripRow } from '@tipahiya/database';
-import { and, eq, or, sql } from 'drizzle-orm';
+import {
+  ACTIVE_TRIP_DRIVER_ID,
+  ACTIVE_TRIP_RIDER_ID,
+  defineStatement,
+  trips,
+  type Executor,
+  type TripRow,
+} from '@tipahiya/database';
+import { eq, or, sql } from 'drizzle-orm';
 
 export const NEXT_TRIP_VERSION = sql`${trips.version} + 1`;
 
@@ -22,7 +29,7 @@ const getActiveTripStatement = defineStatement((executor) => {
   return executor
     .select({ id: trips.id, version: trips.version })
     .from(trips)
-    .where(and(IS_ACTIVE_TRIP, or(eq(trips.riderId, userId), eq(trips.driverId, userId))))
+    .where(or(eq(ACTIVE_TRIP_RIDER_ID, userId), eq(ACTIVE_TRIP_DRIVER_ID, userId)))
     .prepare('find_active_trip');
 });
 

@@ -5,7 +5,7 @@ import {
   TRIP_STATUSES,
   type TripMessage,
 } from '@tipahiya/shared';
-import { sql } from 'drizzle-orm';
+import { isNotNull, sql } from 'drizzle-orm';
 import {
   boolean,
   check,
@@ -32,6 +32,11 @@ export const distanceSourceEnum = pgEnum('distance_source', DISTANCE_SOURCES);
 export const IS_ACTIVE_TRIP = sql.raw(`"trips"."status" IN ('${ACTIVE_TRIP_STATUSES.join("', '")}')`);
 export const IS_SEARCHING_TRIP = sql.raw(`"trips"."status" = 'searching'`);
 export const IS_COMPLETED_TRIP = sql.raw(`"trips"."status" = 'completed'`);
+
+// Null once the trip has ended. Look up a user's active trip by these and not by IS_ACTIVE_TRIP: with statistics from a
+// quiet hour, the planner expects no active trips and reads all of them.
+export const ACTIVE_TRIP_RIDER_ID = sql`(CASE WHEN ${IS_ACTIVE_TRIP} THEN "trips"."rider_id" END)`;
+export const ACTIVE_TRIP_DRIVER_ID = sql`(CASE WHEN ${IS_ACTIVE_TRIP} THEN "trips"."driver_id" END)`;
 
 export const routeColumns = {
   pickupLat: doublePrecision().notNull(),
@@ -83,9 +88,11 @@ export const trips = pgTable(
     completedAt: timestamp(TIMESTAMP_OPTIONS),
   },
   (table) => [
-    uniqueIndex('trips_one_active_per_rider').on(table.riderId).where(IS_ACTIVE_TRIP),
-    uniqueIndex('trips_one_active_per_driver').on(table.driverId).where(IS_ACTIVE_TRIP),
-    index('trips_search_round_index').on(table.nextSearchRoundAt).where(IS_SEARCHING_TRIP),
+    uniqueIndex('trips_one_active_per_rider').on(ACTIVE_TRIP_RIDER_ID).where(isNotNull(ACTIVE_TRIP_RIDER_ID)),
+    uniqueIndex('trips_one_active_per_driver')
+      .on(ACTIVE_TRIP_DRIVER_ID)
+      .where(isNotNull(ACTIVE_TRIP_DRIVER_ID)),
+    index('trips_active_index').on(table.status, table.nextSearchRoundAt).where(IS_ACTIVE_TRIP),
     index('trips_rider_history_index').on(table.riderId, table.completedAt, table.id),
     index('trips_driver_history_index').on(table.driverId, table.completedAt, table.id),
     index().on(table.createdAt),
