@@ -24,5 +24,5 @@ CREATE TABLE "gazetteer_words" (
 );
 --> statement-breakpoint
 CREATE INDEX "gazetteer_places_search_words_index" ON "gazetteer_places" USING gin ("search_words");--> statement-breakpoint
-CREATE INDEX "gazetteer_places_cell_kind_index" ON "gazetteer_places" USING btree ("cell","kind");--> statement-breakpoint
+CREATE INDEX "gazetteer_places_cell_index" ON "gazetteer_places" USING btree ("cell");--> statement-breakpoint
 CREATE INDEX "gazetteer_words_phonetic_key_lat_degree_lng_degree_index" ON "gazetteer_words" USING btree ("phonetic_key" text_pattern_ops,"lat_degree","lng_degree");

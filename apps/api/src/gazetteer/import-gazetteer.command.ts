@@ -3,6 +3,10 @@ import { runWithDatabase } from '../operator/run-with-database.ts';
 
 const PROGRESS_STEP = 10_000;
 
+function formatPlaceCount(placeCount: number): string {
+  return placeCount === 1 ? '1 place' : `${placeCount} places`;
+}
+
 function printProgress(placeCount: number): void {
   if (placeCount > 0 && placeCount % PROGRESS_STEP === 0) console.error(`Read ${placeCount} places…`);
 }
@@ -12,9 +16,9 @@ async function importFile(filePath: string): Promise<void> {
   const { importGazetteerFile } = await import('./import-gazetteer-file.ts');
   await runWithDatabase(async (database) => {
     const report = await importGazetteerFile(database, filePath, printProgress);
-    console.log(`Imported ${report.placeCount} places from ${report.source}.`);
+    console.log(`Imported ${formatPlaceCount(report.placeCount)} from ${report.source}.`);
     if (report.replacedCount > 0)
-      console.log(`Replaced ${report.replacedCount} places of its earlier import.`);
+      console.log(`Replaced ${formatPlaceCount(report.replacedCount)} of its earlier import.`);
     for (const summary of report.skipSummaries) console.log(summary);
   });
 }

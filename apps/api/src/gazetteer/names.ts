@@ -1,7 +1,8 @@
-import { isGenericWord, MAX_ACRONYM_LENGTH, splitWords } from '../geocoding/text/words.ts';
+import { isGenericWord, splitWords } from '../geocoding/text/words.ts';
 
 const MAX_SEARCH_NAME_COUNT = 30;
 const MAX_SEARCH_NAME_WORD_COUNT = 20;
+const MAX_CAPITALISED_LENGTH = 5;
 const BRACKETS_PATTERN = /\(.*?\)/g;
 /** Stops are often named after two places: "Maharashtra Nagar Or Yadav Nagar". */
 const ALTERNATIVES_PATTERN = / or |\//i;
@@ -12,7 +13,7 @@ export function convertToTitleCase(text: string): string {
 
 /** Some files have every name in capitals. A short name in capitals is more likely an acronym. */
 export function correctCase(name: string): string {
-  if (name.length <= MAX_ACRONYM_LENGTH || name !== name.toUpperCase()) return name;
+  if (name.length <= MAX_CAPITALISED_LENGTH || name !== name.toUpperCase()) return name;
   return name.replace(/[A-Z]{4,}/g, (word) => (/.[AEIOU]/.test(word) ? convertToTitleCase(word) : word));
 }
 

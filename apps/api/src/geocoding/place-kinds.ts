@@ -11,7 +11,7 @@ interface PlaceKindRules {
 
 export const PLACE_KINDS: Record<PlaceKind, PlaceKindRules> = {
   city: { importance: 1, impliedWords: ['city'], radiusKm: 35 },
-  locality: { importance: 0.7, impliedWords: ['area', 'village'], radiusKm: 3 },
+  locality: { importance: 0.75, impliedWords: ['area', 'village'], radiusKm: 3 },
   post_office: { importance: 0.4, impliedWords: ['post', 'office'], radiusKm: 2.5 },
   pin_code: { importance: 0.7, impliedWords: [], radiusKm: 4 },
   airport: { importance: 0.6, impliedWords: ['airport', 'international', 'terminal'], radiusKm: 3 },

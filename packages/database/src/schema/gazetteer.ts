@@ -60,7 +60,7 @@ export const gazetteerPlaces = pgTable(
   },
   (table) => [
     index().using('gin', table.searchWords),
-    index().on(table.cell, table.kind),
+    index().on(table.cell),
     check('gazetteer_places_coordinates_range', areValidCoordinates(table.lat, table.lng)),
   ],
 );

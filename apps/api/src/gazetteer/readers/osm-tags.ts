@@ -15,7 +15,7 @@ const NOTABILITY_BONUS = 0.12;
 const TAG_RULES: [key: string, values: RegExp, kind: PlaceKind, importance?: number][] = [
   ['place', /^city$/, 'city'],
   ['place', /^(town|suburb|borough)$/, 'locality', 0.85],
-  ['place', /^quarter$/, 'locality', 0.7],
+  ['place', /^quarter$/, 'locality'],
   ['place', /^(neighbourhood|village)$/, 'locality', 0.6],
   ['place', /^(hamlet|locality)$/, 'locality', 0.45],
   ['boundary', /^administrative$/, 'locality', 0.55],

@@ -1,8 +1,9 @@
-import type { Executor, PlaceKind } from '@tipahiya/database';
+import type { Executor } from '@tipahiya/database';
 import { calculateDistanceKm, MAX_ADDRESS_TEXT_LENGTH, type Coordinates } from '@tipahiya/shared';
 import { isAscii } from '../text/romanise.ts';
 import { foldSpelling } from '../text/spelling.ts';
 import { splitWords } from '../text/words.ts';
+import { formatName, isStationName } from './format-name.ts';
 import { listNearbyAreas, listNearestPlaces, type NearbyPlace } from './nearby-places.repository.ts';
 
 const LOCALITY_RADIUS_KM = 3;
@@ -10,25 +11,12 @@ const LOCALITY_RADIUS_KM = 3;
 const LANDMARK_RADII_KM = [0.5, 10];
 const DISTRICT_VOTER_COUNT = 5;
 
-/** Stations share their names with the localities that they serve. */
-const KIND_SUFFIXES: Partial<Record<PlaceKind, string>> = {
-  railway_station: 'Railway Station',
-  metro_station: 'Metro Station',
-  bus_station: 'Bus Station',
-};
-
 type NamedPlace = Pick<NearbyPlace, 'name' | 'kind' | 'lat' | 'lng'>;
 
 export interface LabelledPlace extends Coordinates {
   name: string;
   locality: string;
   text: string;
-}
-
-function formatName({ name, kind }: NamedPlace): string {
-  const suffix = KIND_SUFFIXES[kind];
-  const hasKindWord = /\b(station|metro|bus|terminus|terminal|depot)\b/i.test(name);
-  return suffix === undefined || hasKindWord ? name : `${name} ${suffix}`;
 }
 
 /** Returns the `places` within `radiusKm` of `point`, nearest first. An important place counts as nearer. */
@@ -58,7 +46,8 @@ function includesName(text: string, name: string): boolean {
 /** Returns "locality, district", without a part that is unknown or that the name already has. */
 function formatLocality(place: NamedPlace, areas: NearbyPlace[]): string {
   const sortedAreas = sortByProminence(areas, place, LOCALITY_RADIUS_KM);
-  const area = sortedAreas.find(({ kind, name }) => kind === 'locality' && isAscii(name)) ?? sortedAreas[0];
+  const readableAreas = sortedAreas.filter(({ name }) => isAscii(name) && !isStationName(name));
+  const area = readableAreas.find(({ kind }) => kind === 'locality') ?? readableAreas[0];
   const district = findDistrict(sortedAreas);
   const isAreaShown = area !== undefined && place.kind !== 'city' && !includesName(place.name, area.name);
   return [...new Set([isAreaShown ? area.name : undefined, district])].filter(Boolean).join(', ');

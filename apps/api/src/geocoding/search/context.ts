@@ -8,18 +8,17 @@ import { CONTEXT_SIMILARITY } from './weights.ts';
 // A context is a place that the query names to say where another one is: Rajajinagar in "Orion Mall Rajajinagar".
 
 const MIN_NAMED_COVERAGE = 0.72;
-/** How much a context counts at its edge, where it counts 1 at its centre. */
-const EDGE_CLOSENESS = 0.75;
+/** Scales the similarity of a context's terms for a place at its edge. */
+const EDGE_FACTOR = 0.75;
 
 /** Tells whether the query has all of the place's name, whatever else it has. */
 export function isNamedInFull(match: PlaceMatch): boolean {
   return match.nameCoverage >= MIN_NAMED_COVERAGE;
 }
 
-/** Returns 0 when `place` is outside `context`. */
+/** Returns 1 at the centre of `context`, falling to 0 at its edge and beyond. */
 function calculateCloseness(place: Place, context: Place): number {
-  const relativeDistance = calculateDistanceKm(place, context) / PLACE_KINDS[context.kind].radiusKm;
-  return relativeDistance > 1 ? 0 : 1 - (1 - EDGE_CLOSENESS) * relativeDistance;
+  return Math.max(0, 1 - calculateDistanceKm(place, context) / PLACE_KINDS[context.kind].radiusKm);
 }
 
 /** Sector 2 is in HSR Layout, but HSR Layout is not in Sector 2. */
@@ -41,8 +40,9 @@ export function addContextTerms(match: PlaceMatch, contexts: PlaceMatch[]): Simi
     .filter((context) => !hasOwnTerms(context))
     .filter((context) => [match, ...namesakes].every(({ place }) => canContain(context.place, place)))
     .flatMap((context) => {
-      const factor = CONTEXT_SIMILARITY * calculateCloseness(match.place, context.place);
-      if (factor === 0) return [];
+      const closeness = calculateCloseness(match.place, context.place);
+      if (closeness === 0) return [];
+      const factor = CONTEXT_SIMILARITY * (EDGE_FACTOR + (1 - EDGE_FACTOR) * closeness);
       return [...context.termSimilarities].map(([index, similarity]): [number, number] => [
         index,
         similarity * factor,

@@ -1,21 +1,21 @@
 import { calculateDistanceKm } from '@tipahiya/shared';
-import { AREA_KINDS, PLACE_KINDS } from '../place-kinds.ts';
+import { formatName } from '../labels/format-name.ts';
+import { AREA_KINDS } from '../place-kinds.ts';
 import type { Place } from '../place.ts';
-import { buildPhoneticKey } from '../text/spelling.ts';
+import { foldSpelling } from '../text/spelling.ts';
+import { splitWords } from '../text/words.ts';
 
-const SAME_PLACE_KM = 0.4;
+const SAME_PLACE_KM = 0.7;
+/** Files disagree on the name of a renamed station, so two this close are one whatever their names. */
+const SAME_STATION_KM = 0.2;
 /** For two records of one road, locality or airport, whose points can lie anywhere in it. */
 const SAME_EXTENT_KM = 3;
 /** About one bundled post office in ten is over 5 km from where it should be. */
 const MISPLACED_RECORD_KM = 12;
 
-/** Returns a key that is equal for "Indira Nagar" and "Indiranagara Metro Station". */
-function buildNameKey({ searchNames, kind }: Place): string {
-  const words = (searchNames[0] ?? '')
-    .split(' ')
-    .filter((word) => !PLACE_KINDS[kind].impliedWords.includes(word));
-  const text = words.join('');
-  return buildPhoneticKey(text) + text.replace(/\D/g, '');
+/** Returns a key that is equal for "Indira Nagar" and "Indiranagara". */
+function buildNameKey(place: Place): string {
+  return foldSpelling(splitWords(formatName(place)).join('')).replace(/\B[aeiou]\B/g, '');
 }
 
 function isArea(place: Place): boolean {
@@ -28,10 +28,10 @@ function getMergeDistanceKm(kept: Place, other: Place): number {
 }
 
 function isDuplicate(kept: Place, other: Place): boolean {
-  if (calculateDistanceKm(kept, other) > getMergeDistanceKm(kept, other)) return false;
-  // Files disagree on the name of a renamed station, but two stations are never this close.
-  const areStations = kept.kind === 'railway_station' && other.kind === 'railway_station';
-  return areStations || buildNameKey(kept) === buildNameKey(other);
+  const distanceKm = calculateDistanceKm(kept, other);
+  if (kept.kind === 'railway_station' && other.kind === kept.kind && distanceKm <= SAME_STATION_KM)
+    return true;
+  return distanceKm <= getMergeDistanceKm(kept, other) && buildNameKey(kept) === buildNameKey(other);
 }
 
 /** Returns the first `maxCount` of `places` that are not another record of an earlier one. */

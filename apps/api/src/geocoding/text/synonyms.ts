@@ -1,7 +1,8 @@
+import { isAscii } from './romanise.ts';
 import { splitWords } from './words.ts';
 
 // Synonyms apply to the query alone, so a change here needs no new import. Each comma-separated entry of a line
-// also finds the others. The entries in Indian scripts are model-written.
+// also finds the line's entries in Latin letters. The entries in Indian scripts are model-written.
 
 const ADDRESS_WORDS = `
   road, rd, marg, salai, rasta, रोड, मार्ग, सड़क, रस्ता, ರಸ್ತೆ, ರೋಡ್, சாலை, ரோடு, రోడ్, రోడ్డు, রোড
@@ -102,13 +103,24 @@ const CITY_NAMES = `
   guwahati, gauhati
   panaji, panjim`;
 
-const SYNONYM_GROUPS = (ADDRESS_WORDS + CITY_NAMES)
-  .trim()
-  .split('\n')
-  .map((line) => line.split(',').map((entry) => splitWords(entry).join(' ')));
+function buildSynonymIndex(lines: string[]): Map<string, string[]> {
+  const synonymsByPhrase = new Map<string, string[]>();
+  for (const entries of lines.map((line) => line.split(','))) {
+    const synonyms = entries.filter(isAscii).map((entry) => splitWords(entry).join(''));
+    for (const phrase of entries.map((entry) => splitWords(entry).join(' '))) {
+      const allSynonyms = new Set([...(synonymsByPhrase.get(phrase) ?? []), ...synonyms]);
+      synonymsByPhrase.set(
+        phrase,
+        [...allSynonyms].filter((synonym) => synonym !== phrase),
+      );
+    }
+  }
+  return synonymsByPhrase;
+}
 
-/** Returns the other entries for `phrase`, which is one or two normalised words. */
+const SYNONYMS_BY_PHRASE = buildSynonymIndex((ADDRESS_WORDS + CITY_NAMES).trim().split('\n'));
+
+/** Returns the synonyms of `phrase`, which is one or two normalised words. */
 export function listSynonyms(phrase: string): string[] {
-  const entries = SYNONYM_GROUPS.filter((group) => group.includes(phrase)).flat();
-  return [...new Set(entries)].filter((entry) => entry !== phrase).map((entry) => entry.replace(' ', ''));
+  return SYNONYMS_BY_PHRASE.get(phrase) ?? [];
 }

@@ -1,7 +1,7 @@
 import { romaniseText } from './romanise.ts';
 
 const MAX_WORD_LENGTH = 40;
-export const MAX_ACRONYM_LENGTH = 7;
+const MAX_ACRONYM_LENGTH = 7;
 
 /** The endings of English, Kannada, Hindi, Telugu and Tamil ordinals, after romanisation. */
 const ORDINAL_PATTERN = /(?<=\d)(st|nd|rd|th| ?ne|van?| ?vadu)\b/g;
