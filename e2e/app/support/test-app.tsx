@@ -10,6 +10,8 @@ import type { TestServer } from './servers/test-server';
 import { createTestDevice, type TestDevice } from './test-device';
 
 const PRESSABLE_ROLE_PATTERN = /^(button|radio|menuitem|link|tab)$/;
+// React Native loads components on first use, so with an empty Jest cache the first launch also compiles them.
+const LAUNCH_TIMEOUT_MS = 60_000;
 
 const installedApps = new Set<TestApp>();
 
@@ -57,7 +59,9 @@ export class TestApp {
     this.device.hideSplashScreen.mockClear();
     if (!this.runningServices) this.startProcess();
     this.queries = mountApp(this.appId, <App services={this.services} />);
-    await waitFor(() => expect(this.device.hideSplashScreen).toHaveBeenCalled());
+    await waitFor(() => expect(this.device.hideSplashScreen).toHaveBeenCalled(), {
+      timeout: LAUNCH_TIMEOUT_MS,
+    });
   }
 
   /** Ends the app's process. Storage and the rest of the device keep their state. */
