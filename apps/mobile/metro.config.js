@@ -1,4 +1,7 @@
-const { getDefaultConfig } = require('expo/metro-config');
+const { getSentryExpoConfig } = require('@sentry/react-native/metro');
 const { withNativeWind } = require('nativewind/metro');
+const { withReleaseSettings } = require('./build-config/release-settings');
 
-module.exports = withNativeWind(getDefaultConfig(__dirname), { input: './global.css', inlineRem: 16 });
+const config = withReleaseSettings(getSentryExpoConfig(__dirname, { includeWebReplay: false }));
+
+module.exports = withNativeWind(config, { input: './global.css', inlineRem: 16 });
