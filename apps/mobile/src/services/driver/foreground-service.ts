@@ -9,7 +9,7 @@ const MIN_HEARTBEAT_INTERVAL_MS = 20 * SECOND_MS;
 /** `recovered` follows `interrupted` when fixes arrive again. `unavailable` is Expo Go. */
 export type ServiceHealth = 'normal' | 'interrupted' | 'recovered' | 'unavailable';
 
-/** `heartbeatAtMs` is the wall-clock time at which the service last ran, or null while it is meant to be stopped. */
+/** `heartbeatAtMs` is the wall-clock time at which the service last ran, or null while no fixes are expected. */
 type HeartbeatStore = StoreApi<{ heartbeatAtMs: number | null }>;
 
 export function loadHeartbeatStore(storage: KeyValueStorage): Promise<HeartbeatStore> {
@@ -52,9 +52,14 @@ export class ForegroundService {
   }
 
   async stopService(): Promise<void> {
+    this.stopMonitoring();
+    await this.services.dependencies.backgroundLocation.stop();
+  }
+
+  /** A gap does not count as an interruption until the next `startService`. */
+  stopMonitoring(): void {
     this.healthStore.setState('normal');
     this.heartbeatStore.setState({ heartbeatAtMs: null });
-    await this.services.dependencies.backgroundLocation.stop();
   }
 
   recordHeartbeat(): void {

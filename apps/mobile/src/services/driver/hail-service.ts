@@ -1,4 +1,4 @@
-import { SECOND_MS, type Hail, type HailExpiryReason, type Trip } from '@tipahiya/shared';
+import { isActiveStatus, SECOND_MS, type Hail, type HailExpiryReason, type Trip } from '@tipahiya/shared';
 import { createStore } from 'zustand';
 import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
 import { hasErrorCode } from '@/lib/request-errors';
@@ -43,7 +43,7 @@ export class HailService {
   constructor(private readonly services: SessionServices) {}
 
   start(): Unsubscribe {
-    const { queryClient, dependencies } = this.services;
+    const { queryClient, dependencies, currentTrip } = this.services;
     return combineUnsubscribes(
       observeQuery(
         queryClient,
@@ -56,6 +56,10 @@ export class HailService {
       dependencies.realtimeClient.on('hail_expired', ({ hailId, reason }) =>
         this.endHail(hailId, NOTICE_BY_EXPIRY_REASON[reason]),
       ),
+      // The server sends no `hail_expired` for the accepted hail, and the reply to Accept can be lost.
+      currentTrip.subscribe((trip) => {
+        if (trip && isActiveStatus(trip.status)) this.getHails().forEach((hail) => this.endHail(hail.id));
+      }),
       () => clearTimeout(this.expiryTimer),
       () => clearTimeout(this.noticeTimer),
     );
@@ -76,7 +80,6 @@ export class HailService {
     try {
       currentTrip.applyNewTrip((await http.post<Trip>(`/hails/${hailId}/accept`)).data);
       dependencies.haptics.play('success');
-      this.getHails().forEach((hail) => this.endHail(hail.id));
     } catch (error) {
       dependencies.haptics.play('error');
       // The trip is this driver's if only the reply was lost.

@@ -19,6 +19,7 @@ interface LocationSourcesOptions {
 export class LocationSources {
   private readonly runSerially: SerialRunner;
   private stopWatcher: Unsubscribe | null = null;
+  private hasStartedService = false;
   private hasRecentFix = false;
   private isStopped = false;
 
@@ -34,8 +35,9 @@ export class LocationSources {
 
     return combineUnsubscribes(
       dutyStore.subscribe(this.updateSources),
-      deviceAccess.store.subscribe((state, previousState) => {
-        if (state.locationAccess !== previousState.locationAccess) this.updateSources();
+      deviceAccess.store.subscribe(({ locationAccess }) => {
+        if (locationAccess !== 'granted') foregroundService.stopMonitoring();
+        this.updateSources();
       }),
       dependencies.appState.subscribe((isForeground) => {
         if (isForeground) this.refreshAccess();
@@ -74,7 +76,11 @@ export class LocationSources {
     const { dutyStore, foregroundService } = this.options;
     const isOnDuty = dutyStore.getState();
     if (isOnDuty === false) await foregroundService.stopService();
-    if (!isOnDuty || !this.canStartSources()) return;
+
+    // The system may have ended the service while the app was away, so each return starts it once more.
+    const hadStartedService = this.hasStartedService;
+    this.hasStartedService = isOnDuty === true && this.canStartSources();
+    if (hadStartedService || !this.hasStartedService) return;
     this.requestFix();
     await foregroundService.startService();
   }

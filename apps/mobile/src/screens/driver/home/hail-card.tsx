@@ -13,6 +13,7 @@ interface HailCardProps {
   isAccepting: boolean;
   isDisabled: boolean;
   isOffline: boolean;
+  isCompact: boolean;
   onAccept: () => void;
   onIgnore: () => void;
 }
@@ -22,6 +23,7 @@ export function HailCard({
   isAccepting,
   isDisabled,
   isOffline,
+  isCompact,
   onAccept,
   onIgnore,
 }: HailCardProps): ReactNode {
@@ -39,7 +41,7 @@ export function HailCard({
         </View>
         <HailCountdown hail={hail} />
       </View>
-      <TripRoute route={hail} />
+      <TripRoute compact={isCompact} route={hail} />
       <View className="flex-row flex-wrap gap-2">
         <Button
           variant="outline"

@@ -6,6 +6,7 @@ import { useStore } from 'zustand';
 import { RequestError } from '@/components/request-error';
 import { Badge, Banner, useAnnouncement } from '@/components/ui';
 import { useIsOffline } from '@/hooks/use-connectivity';
+import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useDriverServices } from '@/hooks/use-services';
 import { useTapGuard } from '@/hooks/use-tap-guard';
 import type { HailNotice, PendingHail } from '@/services/driver/hail-service';
@@ -32,7 +33,7 @@ export function HailCountBadge({ count }: { count: number }): ReactNode {
   const { t } = useTranslation();
   const label = t('driver.hail.count', { count });
   useAnnouncement(label);
-  return <Badge tone="success" icon="notifications" label={label} />;
+  return count > 1 && <Badge tone="success" icon="notifications" label={label} />;
 }
 
 export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
@@ -40,6 +41,7 @@ export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
   const acceptHail = useMutation({ mutationFn: (hailId: string) => hailService.acceptHail(hailId) });
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
+  const isCompact = !useIsTallWindow() && hails.length > 1;
   const notice = useHailNotice();
   // The sheet grows from the bottom, so any card or banner that comes or goes can move every card.
   const hasJustMoved = useTapGuard(
@@ -56,6 +58,7 @@ export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
           isAccepting={acceptHail.isPending && acceptHail.variables === hail.id}
           isDisabled={hasJustMoved || acceptHail.isPending}
           isOffline={isOffline}
+          isCompact={isCompact}
           onAccept={() => acceptHail.mutate(hail.id)}
           onIgnore={() => hailService.ignoreHail(hail.id)}
         />

@@ -1,6 +1,7 @@
 import type { DriverProfile } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useStore } from 'zustand';
 import type { MapContent } from '@/components/map';
 import { MapScreen } from '@/components/map-screen';
 import { QueryStatus } from '@/components/request-error';
@@ -18,7 +19,8 @@ import { TodayTotals } from './today-totals';
 
 export function HomeScreen(): ReactNode {
   const { t } = useTranslation();
-  const { positionSource } = useDriverServices();
+  const { positionSource, deviceAccess } = useDriverServices();
+  const canLocate = useStore(deviceAccess.store, (state) => state.locationAccess === 'granted');
   const profileQuery = useDriverProfileQuery();
   const profile = profileQuery.data;
   const hails = usePendingHails();
@@ -50,7 +52,7 @@ export function HomeScreen(): ReactNode {
     <MapScreen
       map={map}
       banner={<HailNoticeBanner />}
-      locate={{ label: t('driver.map.locate') }}
+      locate={canLocate ? { label: t('driver.map.locate') } : undefined}
       footer={profile !== undefined && <OnlineSwitch profile={profile} />}
     >
       <QueryStatus query={profileQuery} />

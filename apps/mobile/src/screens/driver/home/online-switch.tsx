@@ -5,9 +5,16 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RequestError } from '@/components/request-error';
 import { SwitchRow, useAnnouncement } from '@/components/ui';
+import { useIsReportingBlocked } from '@/hooks/use-driver-state';
 import { useDependencies, useDriverServices } from '@/hooks/use-services';
 import { useSetOnlineMutation } from '@/queries/driver-profile';
 import { LocationSettingsDialog, LocationUseDialog } from './location-dialogs';
+
+const FRAME_CLASS_NAMES = {
+  on: 'border-success bg-success-surface',
+  off: 'border-primary bg-primary-surface',
+  inactive: 'border-border bg-surface',
+};
 
 export function OnlineSwitch({ profile }: { profile: DriverProfile | null }): ReactNode {
   const { t } = useTranslation();
@@ -20,8 +27,13 @@ export function OnlineSwitch({ profile }: { profile: DriverProfile | null }): Re
     onSuccess: (access) => (access === 'granted' ? setOnline.mutate(true) : setOpenDialog('settings')),
   });
   const isOnline = profile?.online ?? false;
+  const isVerified = profile?.verification === 'verified';
+  const isBlocked = useIsReportingBlocked() && isOnline;
   const state = isOnline ? 'on' : 'off';
-  useAnnouncement(isOnline ? t('driver.online.on.subtitle') : null);
+  const frameClassName = FRAME_CLASS_NAMES[isBlocked || !isVerified ? 'inactive' : state];
+  // A request whose reply was lost has taken effect, as the refetched profile then shows.
+  const requestError = setOnline.variables === isOnline ? null : setOnline.error;
+  useAnnouncement(isOnline && !isBlocked ? t('driver.online.on.subtitle') : null);
 
   function handleValueChange(shouldBeOnline: boolean): void {
     haptics.play('selection');
@@ -38,16 +50,14 @@ export function OnlineSwitch({ profile }: { profile: DriverProfile | null }): Re
 
   return (
     <>
-      <RequestError error={setOnline.error ?? goOnline.error} />
-      <View
-        className={`rounded-card border-[1.5px] px-4 py-1.5 ${isOnline ? 'border-success bg-success-surface' : 'border-disabled bg-surface'}`}
-      >
+      <RequestError error={requestError ?? goOnline.error} />
+      <View className={`rounded-card border-[1.5px] px-4 py-1.5 ${frameClassName}`}>
         <SwitchRow
           title={t(`driver.online.${state}.title`)}
-          subtitle={t(`driver.online.${state}.subtitle`)}
+          subtitle={isBlocked ? undefined : t(`driver.online.${state}.subtitle`)}
           value={isOnline}
           loading={goOnline.isPending || setOnline.isPending}
-          disabled={profile?.verification !== 'verified'}
+          disabled={!isVerified}
           onValueChange={handleValueChange}
         />
       </View>

@@ -1,5 +1,5 @@
 import { MODES } from '@tipahiya/shared';
-import { useRef, type ReactNode } from 'react';
+import { useEffect, useRef, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type TextInput } from 'react-native';
 import { VehicleSideView } from '@/components/artwork';
@@ -17,16 +17,32 @@ interface FieldsProps {
 export function ProfileFields(props: FieldsProps): ReactNode {
   const { t } = useTranslation();
   const { phone } = useUser();
+  const nameInput = useRef<TextInput>(null);
+  const vehicleInput = useRef<TextInput>(null);
   const licenceInput = useRef<TextInput>(null);
   const badgeInput = useRef<TextInput>(null);
+  const { refusedFieldNames } = props.form;
+
+  // Focusing a field scrolls it, and its error, into view.
+  useEffect(() => {
+    const inputs = { name: nameInput, vehicleNo: vehicleInput, licenceNo: licenceInput, badgeNo: badgeInput };
+    if (refusedFieldNames[0]) inputs[refusedFieldNames[0]].current?.focus();
+  }, [refusedFieldNames]);
+
   return (
     <>
-      <NameField field={props.form.name} hint={t('driver.profile.nameHint')} readOnly={props.isLocked} />
+      <NameField
+        ref={nameInput}
+        field={props.form.name}
+        hint={t('driver.profile.nameHint')}
+        readOnly={props.isLocked}
+      />
       <TextField readOnly label={t('account.profile.phone')} value={formatPhone(phone)} />
       <ModeField {...props} />
       <DocumentField
         {...props}
         name="vehicleNo"
+        ref={vehicleInput}
         returnKeyType="next"
         submitBehavior="submit"
         onSubmitEditing={() => licenceInput.current?.focus()}

@@ -7,7 +7,6 @@ import {
   type DriverProfile,
   type Mode,
   type ParseResult,
-  type SaveDriverProfileRequest,
   type TextRefusalReason,
 } from '@tipahiya/shared';
 import { useState } from 'react';
@@ -18,7 +17,9 @@ import type { DriverProfileSubmission } from '@/queries/driver-profile';
 import { useUser } from '@/queries/user';
 import { updateProfileDraft } from '@/stores/driver-preferences-store';
 
-export type DocumentName = 'vehicleNo' | 'licenceNo' | 'badgeNo';
+const TEXT_FIELD_NAMES = ['name', 'vehicleNo', 'licenceNo', 'badgeNo'] as const;
+type TextFieldName = (typeof TEXT_FIELD_NAMES)[number];
+export type DocumentName = Exclude<TextFieldName, 'name'>;
 
 interface DraftField<Reason extends string> extends ParsedField<Reason> {
   isChanged: boolean;
@@ -33,6 +34,8 @@ export interface ProfileForm {
   setPhotoBase64: (photoBase64: string) => void;
   hasPhotoError: boolean;
   hasErrors: boolean;
+  /** The text fields that the latest submission refused, from the top of the form. */
+  refusedFieldNames: TextFieldName[];
   isChanged: boolean;
   /** Returns the parsed values, or marks each refused field and returns null. */
   parseForm: () => DriverProfileSubmission | null;
@@ -40,7 +43,7 @@ export interface ProfileForm {
 
 /** A parsed field whose text is also written to the stored draft. */
 function useDraftField<Reason extends string>(
-  key: keyof SaveDriverProfileRequest,
+  key: TextFieldName,
   parse: (input: string) => ParseResult<Reason>,
   savedValue = '',
 ): DraftField<Reason> {
@@ -70,6 +73,7 @@ export function useProfileForm(profile: DriverProfile | null): ProfileForm {
   const mode = useStore(preferencesStore, (state) => state.profileDraft.mode) ?? savedMode;
   const [photoBase64, setPhotoBase64] = useState<string | null>(null);
   const [wasSubmitted, setWasSubmitted] = useState(false);
+  const [refusedFieldNames, setRefusedFieldNames] = useState<TextFieldName[]>([]);
   const hasPhoto = Boolean(photoBase64 ?? profile?.photoUrl);
   const hasPhotoError = wasSubmitted && !hasPhoto;
   const textFields = [nameField, ...Object.values(documents)];
@@ -80,6 +84,8 @@ export function useProfileForm(profile: DriverProfile | null): ProfileForm {
     const vehicleNo = documents.vehicleNo.parseText();
     const licenceNo = documents.licenceNo.parseText();
     const badgeNo = documents.badgeNo.parseText();
+    const values = { name, vehicleNo, licenceNo, badgeNo };
+    setRefusedFieldNames(TEXT_FIELD_NAMES.filter((fieldName) => values[fieldName] === null));
     if (!hasPhoto || !name || !vehicleNo || !licenceNo || !badgeNo) return null;
     return { fields: { name, mode, vehicleNo, licenceNo, badgeNo }, photoBase64 };
   }
@@ -92,6 +98,7 @@ export function useProfileForm(profile: DriverProfile | null): ProfileForm {
     photoBase64,
     setPhotoBase64,
     hasPhotoError,
+    refusedFieldNames,
     hasErrors: hasPhotoError || textFields.some((field) => field.refusalReason !== null),
     isChanged: photoBase64 !== null || mode !== savedMode || textFields.some((field) => field.isChanged),
     parseForm,

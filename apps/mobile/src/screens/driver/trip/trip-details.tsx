@@ -21,6 +21,8 @@ import { selectTripFixes } from '@/services/driver/track-recorder';
 import { StatRow } from '../stat-row';
 import type { DrivingStatus } from './next-step-button';
 
+const REACHED_DISTANCE_KM = 0.05;
+
 interface TripHeadingProps {
   trip: Trip;
   status: DrivingStatus;
@@ -53,6 +55,7 @@ function RemainingDistance({ destination }: { destination: Coordinates }): React
   const position = useOwnVehiclePosition();
   if (position === null) return null;
   const distanceKm = calculateDistanceKm(position, destination);
+  if (distanceKm < REACHED_DISTANCE_KM) return <Text color="success">{t('driver.trip.reached')}</Text>;
   return (
     <Text color="textMuted">
       {t('driver.trip.remaining', {
@@ -90,7 +93,12 @@ export function RunningTotals({ trip }: { trip: Trip }): ReactNode {
   ];
   return (
     <Card variant="muted" className="py-2.5">
-      <StatRow stats={stats} />
+      <View className="gap-1">
+        <StatRow stats={stats} />
+        <Text variant="caption" color="textMuted">
+          {t('common.tipNotice')}
+        </Text>
+      </View>
     </Card>
   );
 }

@@ -21,6 +21,7 @@ function TripEndScreen({ tripId, children }: { tripId: string; children: ReactNo
 
   const footer = (
     <>
+      <CommandStatus />
       {hailCount > 0 && (
         <Banner
           tone="success"
@@ -34,10 +35,7 @@ function TripEndScreen({ tripId, children }: { tripId: string; children: ReactNo
   );
   return (
     <AppScreen hasBackButton={false} footer={footer}>
-      <View className="grow justify-center gap-4">
-        {children}
-        <CommandStatus />
-      </View>
+      <View className="grow justify-center gap-4">{children}</View>
     </AppScreen>
   );
 }

@@ -33,7 +33,7 @@ function useTripMap(trip: Trip, destinationKind: RoutePointKind): MapContent {
 
 export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus }): ReactNode {
   const { t } = useTranslation();
-  const destinationKind = status === 'accepted' ? 'pickup' : 'drop';
+  const destinationKind = status === 'in_progress' ? 'drop' : 'pickup';
   const destination = trip[destinationKind];
   const map = useTripMap(trip, destinationKind);
   const isCancelled = trip.cancelledBy !== null;
@@ -43,6 +43,7 @@ export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus
       map={map}
       topCenter={<ReconnectingLabel />}
       locate={{ label: t('driver.map.locate') }}
+      sheetMaxHeight="78%"
       footer={<NextStepButton status={status} />}
     >
       <TripHeading trip={trip} status={status} destination={destination} />

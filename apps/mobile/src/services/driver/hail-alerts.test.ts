@@ -1,0 +1,77 @@
+import { createHail, DriverSession } from '../../../test/driver-session';
+
+const SECOND_HAIL = createHail({ id: 'hail-2', tripId: 'trip-2' });
+
+async function startHailedSession() {
+  const session = await new DriverSession().start();
+  await session.emitEvent('hail', createHail());
+  return session;
+}
+
+function countSounds(session) {
+  return session.device.notifications.show.mock.calls.filter(([{ isSilent }]) => !isSilent).length;
+}
+
+it('speaks the pickup and its distance', async () => {
+  const session = await startHailedSession();
+
+  expect(session.device.speech.speak.mock.calls).toEqual([['New hail. Koramangala, 1 km away', 'en-IN']]);
+});
+
+it('notifies on a channel of the highest importance', async () => {
+  const { notifications } = (await startHailedSession()).device;
+
+  const { channelId } = notifications.show.mock.lastCall[0];
+
+  expect(notifications.setChannel).toHaveBeenCalledWith({
+    id: channelId,
+    name: 'New hails',
+    importance: 'max',
+  });
+});
+
+it('shares one notification between pending hails', async () => {
+  const session = await startHailedSession();
+
+  await session.emitEvent('hail', SECOND_HAIL);
+
+  expect([...session.device.notifications.displayed.values()]).toMatchObject([{ title: '2 new hails' }]);
+});
+
+it('updates the notification silently when one of two hails ends', async () => {
+  const session = await startHailedSession();
+  await session.emitEvent('hail', SECOND_HAIL);
+
+  await session.emitEvent('hail_expired', { hailId: 'hail-2', reason: 'taken' });
+
+  expect(session.device.notifications.show.mock.lastCall).toMatchObject([
+    { title: '1 new hail', isSilent: true },
+  ]);
+});
+
+it('withdraws the notification when the last hail ends', async () => {
+  const session = await startHailedSession();
+
+  await session.emitEvent('hail_expired', { hailId: 'hail-1', reason: 'cancelled' });
+
+  expect(session.device.notifications.displayed.size).toBe(0);
+});
+
+it('does not sound for a second hail of the same trip', async () => {
+  const session = await startHailedSession();
+  await session.emitEvent('hail_expired', { hailId: 'hail-1', reason: 'timeout' });
+
+  await session.emitEvent('hail', createHail({ id: 'hail-3' }));
+
+  expect(countSounds(session)).toBe(1);
+});
+
+it('does not sound again after a restart', async () => {
+  const session = await startHailedSession();
+  session.replies['/hails'] = [createHail()];
+
+  await session.restart();
+
+  expect(session.device.notifications.displayed.size).toBe(1);
+  expect(countSounds(session)).toBe(1);
+});

@@ -1,0 +1,104 @@
+import { waitFor } from '@testing-library/react-native';
+import { HOUR_MS } from '@tipahiya/shared';
+import { createSearchingTrip, createTrack, setUpRealServer } from '../support';
+import {
+  completeTrip,
+  launchAcceptedTrip,
+  launchOnlineDriver,
+  launchTripInProgress,
+  startTrip,
+  waitForTripStatus,
+} from './driver-steps';
+
+const server = setUpRealServer();
+
+async function listStatusNotifications() {
+  const kinds = (await server.listPushMessages()).map(({ kind }) => kind);
+  return kinds.filter((kind) => kind !== 'within-500m');
+}
+
+it('shows the amount at once with no signal, and the server later records the same', async () => {
+  const { app, rider, trip } = await launchAcceptedTrip(server);
+  app.device.network.setConnected(false);
+
+  await startTrip(app);
+  await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
+  await completeTrip(app, '120');
+  await app.screen.findByText('Collect fare ₹120 + tip ₹16');
+  app.device.network.setConnected(true);
+
+  const completedTrip = await waitForTripStatus(rider, trip.id, 'completed');
+  expect(completedTrip).toMatchObject({ fare: '120.00', tip: '16', actualDistanceKm: 5.4 });
+});
+
+it.each(['drop_request', 'drop_reply'] as const)('applies each step once after a %s', async (fault) => {
+  const { app, rider, trip } = await launchAcceptedTrip(server);
+  for (const pattern of [/arrive$/, /start$/, /complete$/]) app.proxy.failNextRequest(pattern, fault);
+
+  await startTrip(app);
+  await completeTrip(app, '120');
+  await waitFor(() =>
+    expect(app.proxy.requestLines.filter((line) => line.endsWith('/complete'))).toHaveLength(2),
+  );
+
+  expect(await waitForTripStatus(rider, trip.id, 'completed')).toMatchObject({ version: trip.version + 3 });
+  expect(await listStatusNotifications()).toEqual(['accepted', 'arrived', 'completed']);
+});
+
+it('keeps the order of the steps behind a stalled request', async () => {
+  const { app, rider, trip } = await launchAcceptedTrip(server);
+  app.proxy.failNextRequest(/arrive$/, 'stall');
+
+  await startTrip(app);
+  await completeTrip(app, '120');
+  await waitForTripStatus(rider, trip.id, 'completed', 30_000);
+
+  const actions = app.proxy.requestLines.flatMap((line) => /^POST \/trips\/.*\/(\w+)$/.exec(line)?.[1] ?? []);
+  expect(actions).toEqual(['arrive', 'arrive', 'start', 'complete']);
+});
+
+it('opens the trip when the reply to Accept is lost', async () => {
+  const { app, rider } = await launchOnlineDriver(server);
+  await createSearchingTrip(rider);
+  app.services.dependencies.realtimeClient.disconnect();
+  await app.services.queryClient.invalidateQueries();
+  app.proxy.failNextRequest(/accept$/, 'drop_reply');
+
+  await app.press('Accept');
+
+  expect(await app.screen.findByText('Go to the pickup')).toBeOnTheScreen();
+});
+
+it('tells the driver why a step taken with no signal was refused', async () => {
+  const { app, rider, trip } = await launchAcceptedTrip(server);
+  app.device.network.setConnected(false);
+  await app.press('Arrived');
+  await rider.cancelTrip(trip.id);
+
+  app.device.network.setConnected(true);
+
+  await app.screen.findByText('The rider cancelled the trip');
+  expect(await app.screen.findByText('"Arrived" was not saved')).toBeOnTheScreen();
+});
+
+it('completes a trip that the server timed out, with the distance driven since', async () => {
+  const { app, rider, trip } = await launchTripInProgress(server);
+  await server.advanceTime(HOUR_MS);
+  await server.advanceTime(3 * 60_000);
+  await app.screen.findByText('Tipahiya cancelled the trip');
+
+  await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
+  await completeTrip(app, '120');
+
+  expect(await waitForTripStatus(rider, trip.id, 'completed')).toMatchObject({ actualDistanceKm: 5.4 });
+});
+
+it('reports that a trip which the operator cancelled was not completed', async () => {
+  const { app } = await launchTripInProgress(server);
+  await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+
+  await completeTrip(app, '120');
+
+  await app.screen.findByText('Tipahiya cancelled the trip');
+  expect(await app.screen.findByText('"Complete" was not saved')).toBeOnTheScreen();
+});
