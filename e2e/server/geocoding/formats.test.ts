@@ -108,6 +108,12 @@ describe('GeoJSON', () => {
     expect(await searchNames('hoodi')).toEqual(['Hoodi Metro Station']);
   });
 
+  it('reads coordinates that are written as text', async () => {
+    await importFixture('places.geojson', encodeGeoJson({ name: 'Hoodi' }, 'Point', ['77.6', '12.9']));
+
+    expect(await findFirstResult('hoodi')).toMatchObject({ lat: 12.9, lng: 77.6 });
+  });
+
   it('reads a file with a byte order mark', async () => {
     await importFixture('places.geojson', `\uFEFF${encodeGeoJson({ name: 'Hoodi' })}\r\n`);
 
@@ -120,6 +126,7 @@ describe('CSV', () => {
     ['semicolons and decimal commas', 'Name;Latitude;Longitude\r\nClock Tower;12,95;77,61\r\n'],
     ['a title and empty rows', '\uFEFFLandmarks,,\n,,\nPlace name,Long,Lat\nClock Tower,77.61,12.95\n,,\n'],
     ['degree signs', 'name,lat,lng\nClock Tower,12.95° N,77.61° E'],
+    ['scientific notation', 'name,lat,lng\nClock Tower,1.295E+01,7.761E+01'],
     ['a name in capitals', 'name,lat,lng\nCLOCK  TOWER,12.95,77.61'],
   ])('reads %s', async (_form, content) => {
     await importFixture('landmarks.csv', content);

@@ -36,7 +36,7 @@ it('reports each skipped row with its reason', async () => {
 
 it.each([
   ['places.xlsx', 'PK', 'expected a name that ends in .pbf, .zip'],
-  ['places.csv', 'name,lat\nFort,12.9', 'expected a column named stop lon'],
+  ['places.csv', 'name,lat\nFort,12.9', 'expected a column named lng'],
   ['places.csv', 'name,lat,lng\nFort,77.6,12.9', 'Skipped 1: latitude and longitude are swapped'],
   ['places.json', '{"elements":[]}', 'expected a GeoJSON FeatureCollection'],
 ])('refuses %s with the content %j', async (fileName, content, expectedCause) => {

@@ -1,6 +1,12 @@
-import type { Coordinates } from '@tipahiya/shared';
+import { normaliseDigits, type Coordinates } from '@tipahiya/shared';
 
 export const MISSING_POINT: Coordinates = { lat: NaN, lng: NaN };
+
+/** Reads "12.97", "12,97" and "12.97° N". No coordinate has a thousands separator, so a comma is a decimal one. */
+export function parseDegrees(cell: string): number {
+  const digits = /^'?([+-]?\d+([.,]\d+)?(E[+-]?\d+)?)\s*°?\s*[NE]?$/i.exec(normaliseDigits(cell))?.[1];
+  return Number(digits?.replace(',', '.'));
+}
 
 export function isInIndia({ lat, lng }: Coordinates): boolean {
   return lat >= 6 && lat <= 37.5 && lng >= 68 && lng <= 97.5;

@@ -4,7 +4,7 @@ import { JSONParser } from '@streamparser/json-node';
 import type { PlaceKind } from '@tipahiya/database';
 import { ApiError, type Coordinates } from '@tipahiya/shared';
 import { z } from 'zod';
-import { calculateCentre, getMiddleItem, MISSING_POINT } from '../geometry.ts';
+import { calculateCentre, getMiddleItem, MISSING_POINT, parseDegrees } from '../geometry.ts';
 import type { SourcePlace, SourceRecord } from '../source-place.ts';
 import { FIELD_NAMES, findKind } from './categories.ts';
 import { describeTags, type Tags } from './osm-tags.ts';
@@ -19,9 +19,8 @@ type Feature = z.infer<typeof featureSchema>;
 function listPoints(coordinates: unknown): Coordinates[] {
   if (!Array.isArray(coordinates)) return [];
   const [lng, lat] = coordinates as unknown[];
-  return typeof lng === 'number' && typeof lat === 'number'
-    ? [{ lat, lng }]
-    : coordinates.flatMap(listPoints);
+  if (Array.isArray(lng)) return coordinates.flatMap(listPoints);
+  return [{ lat: parseDegrees(String(lat)), lng: parseDegrees(String(lng)) }];
 }
 
 function locateFeature({ geometry }: Feature): Coordinates {

@@ -24,10 +24,13 @@ interface Shape {
   position: string;
   description: PlaceDescription;
   nodeIds: number[];
+  /** The members of a relation. */
+  wayIds?: number[];
 }
 
 function readBlocks(filePath: string, withTags: boolean): AsyncIterable<OsmElement[]> {
-  const parser = new OSMTransform({ withTags });
+  // A parsed block can take tens of megabytes, and the default would buffer 16.
+  const parser = new OSMTransform({ withTags }, { readableHighWaterMark: 1 });
   // The parser throws from write() on damaged input. pipeline() catches that only when its source is an iterator.
   pipeline(createReadStream(filePath).iterator(), parser).catch((error: unknown) =>
     parser.destroy(error as Error),
@@ -53,30 +56,45 @@ function sampleNodeIds(nodeIds: number[]): number[] {
   return nodeIds.filter((_, index) => index % step === 0);
 }
 
-/** Reads the file again for the nodes of `shapes`, which takes far less memory than keeping every node. */
-async function* locateShapes(filePath: string, shapes: Shape[]): AsyncGenerator<SourceRecord> {
-  const pointsByNodeId = new Map<number, Coordinates | null>();
-  for (const nodeId of shapes.flatMap((shape) => shape.nodeIds)) pointsByNodeId.set(nodeId, null);
-
+/** Reads the file again for `nodeIds`, which takes far less memory than keeping every node. */
+async function readNodePoints(filePath: string, nodeIds: Set<number>): Promise<Map<number, Coordinates>> {
+  const pointsByNodeId = new Map<number, Coordinates>();
   for await (const block of readBlocks(filePath, false)) {
     for (const element of block) {
-      if (element.type !== 'node' || !pointsByNodeId.has(element.id)) continue;
+      if (element.type !== 'node' || !nodeIds.has(element.id)) continue;
       pointsByNodeId.set(element.id, { lat: element.lat, lng: element.lon });
     }
+    if (pointsByNodeId.size === nodeIds.size) break;
   }
-  for (const { position, description, nodeIds } of shapes) {
-    const points = nodeIds.flatMap((nodeId) => pointsByNodeId.get(nodeId) ?? []);
-    yield { position, place: { ...description, ...calculateCentre(points) } };
+  return pointsByNodeId;
+}
+
+/** Gives each relation one node of each of its ways. `wayNodeIds` is parallel to `wayIds`. */
+function addMemberNodes(shapes: Shape[], wayIds: number[], wayNodeIds: number[]): Shape[] {
+  const memberWayIds = new Set(shapes.flatMap((shape) => shape.wayIds ?? []));
+  const nodeIdsByWayId = new Map<number, number | undefined>();
+  for (const [index, wayId] of wayIds.entries()) {
+    if (memberWayIds.has(wayId)) nodeIdsByWayId.set(wayId, wayNodeIds[index]);
   }
+  return shapes.map((shape) =>
+    shape.wayIds
+      ? { ...shape, nodeIds: shape.wayIds.flatMap((wayId) => nodeIdsByWayId.get(wayId) ?? []) }
+      : shape,
+  );
 }
 
 /** Yields the named nodes, and returns the named ways and relations. */
 async function* readNamedElements(filePath: string): AsyncGenerator<SourceRecord, Shape[]> {
   const shapes: Shape[] = [];
-  const nodeIdsByWayId = new Map<number, number | undefined>();
+  // A city has a million ways, and two arrays of numbers are several times smaller than a Map.
+  const wayIds: number[] = [];
+  const wayNodeIds: number[] = [];
   for await (const block of readBlocks(filePath, true)) {
     for (const element of block) {
-      if (element.type === 'way') nodeIdsByWayId.set(element.id, getMiddleItem(element.refs));
+      if (element.type === 'way') {
+        wayIds.push(element.id);
+        wayNodeIds.push(getMiddleItem(element.refs) ?? NaN);
+      }
       if (element.type === undefined || !isDestination(element.tags)) continue;
 
       const position = `${element.type} ${element.id}`;
@@ -87,15 +105,11 @@ async function* readNamedElements(filePath: string): AsyncGenerator<SourceRecord
         shapes.push({ position, description, nodeIds: sampleNodeIds(element.refs) });
       } else if (isLocalArea(element.tags)) {
         const ways = element.members.filter((member) => member.type === 'way');
-        shapes.push({
-          position,
-          description,
-          nodeIds: ways.flatMap((way) => nodeIdsByWayId.get(way.ref) ?? []),
-        });
+        shapes.push({ position, description, nodeIds: [], wayIds: ways.map((way) => way.ref) });
       }
     }
   }
-  return shapes;
+  return addMemberNodes(shapes, wayIds, wayNodeIds);
 }
 
 export async function* readOsmPbf(filePath: string): AsyncGenerator<SourceRecord> {
@@ -106,5 +120,9 @@ export async function* readOsmPbf(filePath: string): AsyncGenerator<SourceRecord
     );
   }
   const shapes = yield* readNamedElements(filePath);
-  yield* locateShapes(filePath, shapes);
+  const pointsByNodeId = await readNodePoints(filePath, new Set(shapes.flatMap((shape) => shape.nodeIds)));
+  for (const { position, description, nodeIds } of shapes) {
+    const points = nodeIds.flatMap((nodeId) => pointsByNodeId.get(nodeId) ?? []);
+    yield { position, place: { ...description, ...calculateCentre(points) } };
+  }
 }

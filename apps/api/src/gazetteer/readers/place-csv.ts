@@ -1,8 +1,9 @@
 import { createReadStream } from 'node:fs';
 import { basename } from 'node:path';
 import type { PlaceKind } from '@tipahiya/database';
-import { ApiError, normaliseDigits } from '@tipahiya/shared';
+import { ApiError } from '@tipahiya/shared';
 import { readCsvRows, type CsvRow, type OpenStream } from '../../csv/csv-reader.ts';
+import { parseDegrees } from '../geometry.ts';
 import type { SourceRecord } from '../source-place.ts';
 import { FIELD_NAMES, findKind } from './categories.ts';
 
@@ -17,12 +18,6 @@ const PLACE_LAYOUT = {
 } as const;
 
 type PlaceRow = CsvRow<keyof typeof PLACE_LAYOUT.aliases>;
-
-/** Reads "12.97", "12,97" and "12.97° N". No coordinate has a thousands separator, so a comma is a decimal one. */
-function parseDegrees(cell: string): number {
-  const digits = /^'?([+-]?\d+([.,]\d+)?)\s*°?\s*[NE]?$/i.exec(normaliseDigits(cell))?.[1];
-  return Number(digits?.replace(',', '.'));
-}
 
 /** CSV has no end marker. A last row with fewer cells than every other is the only sign of a truncated file. */
 async function* readCompleteRows(openStream: OpenStream): AsyncGenerator<PlaceRow> {
