@@ -14,7 +14,7 @@ export const PLACE_KINDS: Record<PlaceKind, PlaceKindRules> = {
   locality: { importance: 0.75, impliedWords: ['area', 'village'], radiusKm: 3 },
   post_office: { importance: 0.4, impliedWords: ['post', 'office'], radiusKm: 2.5 },
   pin_code: { importance: 0.7, impliedWords: [], radiusKm: 4 },
-  airport: { importance: 0.6, impliedWords: ['airport', 'international', 'terminal'], radiusKm: 3 },
+  airport: { importance: 0.45, impliedWords: ['airport', 'international', 'terminal'], radiusKm: 3 },
   railway_station: { importance: 0.7, impliedWords: ['railway', 'station', 'junction'], radiusKm: 0.7 },
   metro_station: { importance: 0.68, impliedWords: ['metro', 'station'], radiusKm: 0.7 },
   bus_station: {

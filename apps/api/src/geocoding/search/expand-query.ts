@@ -10,7 +10,13 @@ import { isCorrectableWord, isGenericWord, isPrefixOfGenericWord } from '../text
 import { listDictionaryWords, type WordLookup } from './dictionary.repository.ts';
 import type { QueryTerm } from './parse-query.ts';
 import { listQueryForms, type QueryForm } from './query-forms.ts';
-import { GENERIC_WORD_WEIGHT, LATER_SEGMENT_WEIGHT, SYNONYM_SIMILARITY, scoreCompletion } from './weights.ts';
+import {
+  FIRST_TERM_WEIGHT,
+  GENERIC_WORD_WEIGHT,
+  LATER_SEGMENT_WEIGHT,
+  SYNONYM_SIMILARITY,
+  scoreCompletion,
+} from './weights.ts';
 
 // Shorter words and keys are one edit away from too many others.
 const MIN_EDITED_WORD_LENGTH = 4;
@@ -19,7 +25,7 @@ const MIN_PREFIX_KEY_LENGTH = 4;
 
 const MIN_SIMILARITY = 0.66;
 const MIN_JOINED_SIMILARITY = 0.7;
-/** For generic words and short ones, which may only be respelt: "nagara", "sree". */
+/** For known words and short ones, which may only be respelt: "nagara", "sree". */
 const MIN_STRICT_SIMILARITY = 0.88;
 const MAX_SPELLING_COUNT = 24;
 
@@ -54,8 +60,9 @@ function scoreSpelling({ text, isPrefix }: QueryForm, word: string): number {
 }
 
 function getMinSimilarity(formTerms: QueryTerm[]): number {
-  if (formTerms.every((term) => term.isGeneric || term.word.length < MIN_EDITED_WORD_LENGTH))
-    return MIN_STRICT_SIMILARITY;
+  const isStrict = ({ word, synonyms, isGeneric }: QueryTerm): boolean =>
+    isGeneric || synonyms.length > 0 || word.length < MIN_EDITED_WORD_LENGTH;
+  if (formTerms.every(isStrict)) return MIN_STRICT_SIMILARITY;
   return formTerms.length > 1 ? MIN_JOINED_SIMILARITY : MIN_SIMILARITY;
 }
 
@@ -95,7 +102,11 @@ function expandForm(form: QueryForm, terms: QueryTerm[], dictionaryWords: string
 function calculateTermWeights(terms: QueryTerm[], forms: ExpandedForm[]): number[] {
   const weights = terms.map((term, index) => {
     const isGeneric = forms.some((form) => form.isGeneric && form.termIndexes.includes(index));
-    return (isGeneric ? GENERIC_WORD_WEIGHT : 1) * (term.segmentIndex > 0 ? LATER_SEGMENT_WEIGHT : 1);
+    return (
+      (isGeneric ? GENERIC_WORD_WEIGHT : 1) *
+      (index === 0 ? FIRST_TERM_WEIGHT : 1) *
+      (term.segmentIndex > 0 ? LATER_SEGMENT_WEIGHT : 1)
+    );
   });
   const totalWeight = weights.reduce((sum, weight) => sum + weight, 0);
   return weights.map((weight) => weight / totalWeight);

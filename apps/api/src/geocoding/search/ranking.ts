@@ -17,7 +17,7 @@ const AGREEMENT_RADIUS_KM = 1.5;
 const HALF_AGREEMENT_COUNT = 3;
 
 /** A rider who types the whole name of a city knows that it is far. */
-const NAMED_CITY_DISTANCE_FACTOR = 0.2;
+const NAMED_CITY_DISTANCE_FACTOR = 0.1;
 const MIN_NAMED_CITY_COVERAGE = 0.9;
 
 type Signals = Record<keyof typeof SIGNAL_WEIGHTS, number>;
@@ -31,15 +31,17 @@ function calculateAgreement(match: PlaceMatch, matches: PlaceMatch[]): number {
   return neighbourCount / (neighbourCount + HALF_AGREEMENT_COUNT);
 }
 
-function scaleDistance({ place, nameCoverage }: PlaceMatch, distanceKm: number): number {
+/** Returns the distance that counts against a place. */
+function calculateRankedDistanceKm({ place, nameCoverage }: PlaceMatch, origin: Coordinates | null): number {
   const isNamedCity = place.kind === 'city' && nameCoverage >= MIN_NAMED_CITY_COVERAGE;
-  return Math.log1p(distanceKm / DISTANCE_SCALE_KM) * (isNamedCity ? NAMED_CITY_DISTANCE_FACTOR : 1);
+  return origin === null
+    ? 0
+    : calculateDistanceKm(origin, place) * (isNamedCity ? NAMED_CITY_DISTANCE_FACTOR : 1);
 }
 
 /** An area stays plausible when the rest of the address is unknown, so that the rider can move the pin from there. */
 function isPlausible(match: PlaceMatch, queryCoverage: number, distanceKm: number): boolean {
-  if (distanceKm > OUT_OF_TOWN_KM && match.place.kind !== 'city')
-    return queryCoverage >= MIN_OUT_OF_TOWN_QUERY_COVERAGE;
+  if (distanceKm > OUT_OF_TOWN_KM) return queryCoverage >= MIN_OUT_OF_TOWN_QUERY_COVERAGE;
   return queryCoverage >= MIN_QUERY_COVERAGE || isNamedInFull(match);
 }
 
@@ -58,17 +60,19 @@ export function rankMatches(
   const addressAreas = selectAddressAreas(query, contexts);
   const scoredPlaces = matches.flatMap((match) => {
     const { place, nameCoverage } = match;
-    const distanceKm = origin === null ? 0 : calculateDistanceKm(origin, place);
+    const distanceKm = calculateRankedDistanceKm(match, origin);
     const queryCoverage = calculateCoverage(query.termWeights, addContextTerms(match, contexts));
     if (!isPlausible(match, queryCoverage, distanceKm)) return [];
     const score = calculateScore({
       queryCoverage,
       nameCoverage,
-      importance: place.importance,
+      // Scaled, or a city would come first for every address that ends with its name.
+      importance: place.importance * queryCoverage,
       namedArea: calculateAreaCloseness(place, addressAreas),
       agreement: calculateAgreement(match, matches),
-      imported: Number(place.isImported),
-      distance: scaleDistance(match, distanceKm),
+      trustedSource: Number(place.isImported || place.kind === 'airport' || place.kind === 'city'),
+      distance: Math.log1p(distanceKm / DISTANCE_SCALE_KM),
+      outOfTown: Number(distanceKm > OUT_OF_TOWN_KM),
     });
     return [{ place, score }];
   });

@@ -5,8 +5,9 @@ export const SIGNAL_WEIGHTS = {
   importance: 0.25,
   namedArea: 0.2,
   agreement: 0.08,
-  imported: 0.04,
+  trustedSource: 0.04,
   distance: -0.09,
+  outOfTown: -0.1,
 };
 
 /** The distance signal is ln(1 + km / DISTANCE_SCALE_KM), so that it barely separates places within one city. */
@@ -14,6 +15,8 @@ export const DISTANCE_SCALE_KM = 10;
 
 /** The weight of a generic word ("road", "nagar"), where any other word has 1. */
 export const GENERIC_WORD_WEIGHT = 0.4;
+/** The weight of the first term: riders start with the place, and go on to where it is. */
+export const FIRST_TERM_WEIGHT = 1.25;
 /** The weight of a term after the first comma, relative to one before it. */
 export const LATER_SEGMENT_WEIGHT = 0.5;
 

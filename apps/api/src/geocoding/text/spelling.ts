@@ -11,7 +11,7 @@ const SPELLING_FOLDS: [RegExp, string][] = [
   [/x/g, 'ks'],
   [/ght/g, 't'],
   [/zh/g, 'l'],
-  [/z/g, 'j'],
+  [/z|d?ge$/g, 'j'],
   [/f/g, 'p'],
   [/(?<=[ao])w(?![aeiou])/g, 'u'],
   [/w/g, 'v'],
