@@ -50,7 +50,7 @@ export function RiderNavigator(): ReactNode {
       <Drawer.Screen
         name="Favourites"
         component={FavouritesScreen}
-        options={createDrawerItemOptions(t('rider.favourites.title'), 'heart-outline')}
+        options={createDrawerItemOptions(t('rider.favourites.title'), 'star-outline')}
       />
       <Drawer.Screen
         name="History"

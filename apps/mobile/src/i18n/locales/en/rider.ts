@@ -8,9 +8,9 @@ export const rider = {
   home: {
     whereTo: 'Where to?',
     locating: 'Finding you…',
-    locationOff: 'Location is off. Set your pickup by hand.',
+    locationOff: 'Location is off',
     turnOn: 'Turn on',
-    noFix: 'Could not find you. Set your pickup by hand.',
+    noFix: 'Could not find you',
   },
   points: {
     findingAddress: 'Finding address…',
@@ -30,8 +30,8 @@ export const rider = {
     recent: 'Recent',
     hint: 'Type an area, a landmark or a PIN code.',
     noResults: 'No places found',
-    noResultsAdvice: 'Try a nearby landmark, or choose on the map.',
-    credit: 'Places: © OpenStreetMap contributors, GeoNames and others',
+    noResultsAdvice: 'Try a nearby landmark, or use the map.',
+    credit: '© OpenStreetMap contributors, GeoNames',
   },
   pin: {
     hint: 'Move the map to set the pin',
@@ -56,6 +56,8 @@ export const rider = {
     hailedCount_one: '{{count}} driver hailed',
     hailedCount_other: '{{count}} drivers hailed',
     cancel: 'Cancel search',
+    cancelTitle: 'Cancel this search?',
+    keepSearching: 'Keep searching',
   },
   ended: {
     noDriver: 'No driver found',
@@ -85,6 +87,7 @@ export const rider = {
     positionAgeSeconds: 'Location from {{seconds}} s ago',
     positionAgeMinutes: 'Location from {{minutes}} min ago',
     recenter: 'Show driver on map',
+    // Call, Message, Share and Emergency share one row, so each needs a short word.
     call: 'Call',
     callDriver: 'Call driver',
   },
@@ -121,7 +124,7 @@ export const rider = {
   favourites: {
     title: 'Favourites',
     empty: 'Save a place from the map',
-    emptyAdvice: 'Set a pickup or a drop, then tap the heart.',
+    emptyAdvice: 'Set a pin, then tap the star.',
     lists: { routes: 'Routes', addresses: 'Addresses' },
     add: 'Save as favourite',
     addFromMap: 'Add from map',

@@ -36,7 +36,7 @@ export function AddressResults({ query, origin, onSelect, onShowOnMap }: Address
     return (
       <EmptyState
         compact
-        illustration="favourites"
+        illustration="noDriver"
         title={t('rider.addressSearch.noResults')}
         message={t('rider.addressSearch.noResultsAdvice')}
       />

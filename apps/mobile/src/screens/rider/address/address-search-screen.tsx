@@ -77,7 +77,7 @@ export function AddressSearchScreen({
         />
         <View className="flex-row flex-wrap gap-x-2">
           <Chip icon="map-outline" label={t('rider.addressSearch.chooseOnMap')} onPress={openPinScreen} />
-          {activeKind === 'pickup' && ownPosition && (
+          {activeKind === 'pickup' && queryText === '' && ownPosition && (
             <Chip icon="locate" label={t('rider.myLocation')} onPress={() => selectPoint('own_location')} />
           )}
         </View>

@@ -50,7 +50,7 @@ export function ModePicker({ route, tipRates, meterTariffs }: ModePickerProps): 
   }
 
   return (
-    <View className="-my-2 gap-1.5">
+    <View className="-my-1 gap-1.5">
       <View className="justify-center">
         <View className="absolute left-[5px] h-7 w-0.5 bg-disabled" />
         <RoutePointRow kind="pickup" point={route.pickup} />

@@ -39,8 +39,9 @@ export function ModeRow({
   const fare = describeFare(t, distanceKm, meterTariff);
   const rate = formatRatePerKm(t, ratePerKm);
   const tip =
-    distanceKm !== null &&
-    t('rider.modePicker.tip', { amount: formatRupees(calculateTip(distanceKm, ratePerKm)) });
+    distanceKm === null
+      ? t('common.payment.tip')
+      : t('rider.modePicker.tip', { amount: formatRupees(calculateTip(distanceKm, ratePerKm)) });
 
   return (
     <RadioRow
@@ -48,7 +49,7 @@ export function ModeRow({
       subtitle={fare}
       selected={selected}
       onPress={onPress}
-      accessibilityLabel={[name, fare, tip, rate].filter(Boolean).join(', ')}
+      accessibilityLabel={[name, fare, tip, rate].join(', ')}
       leading={
         <View className={`justify-center ${isFullHeight ? 'h-14' : 'h-9'}`}>
           <VehicleSideView mode={mode} width={isFullHeight ? 72 : 52} />
@@ -56,11 +57,9 @@ export function ModeRow({
       }
       trailing={
         <View className="max-w-[45%] items-end">
-          {tip && (
-            <Text variant="bodyStrong" className="text-right">
-              {tip}
-            </Text>
-          )}
+          <Text variant="bodyStrong" className="text-right">
+            {tip}
+          </Text>
           <Text variant="caption" color="textMuted">
             {rate}
           </Text>

@@ -8,5 +8,5 @@ export function getFavouritePoints(favourite: Favourite): Partial<RouteDraft> {
 }
 
 export function getFavouriteIcon(favourite: Favourite): IconName {
-  return 'pickup' in favourite ? 'navigate' : 'heart';
+  return 'pickup' in favourite ? 'navigate' : 'star';
 }

@@ -11,14 +11,14 @@ function isSamePoint(draftPoint: LabelledPoint | null, savedPoint: Coordinates):
   return draftPoint !== null && calculateDistanceKm(draftPoint.point, savedPoint) === 0;
 }
 
-/** The heart over the map. It is filled when the route, or the pickup that stands alone, is a favourite. */
+/** The star over the map. It is filled when the route, or the pickup that stands alone, is a favourite. */
 export function SaveFavouriteButton({ route }: { route: LabelledRoute }): ReactNode {
   const { t } = useTranslation();
   const { confirmationStore } = useRiderServices();
   const { data: favourites } = useFavouritesQuery();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const { pickup, drop } = route;
-  if (!pickup && !drop) return null;
+  if (!pickup && !drop && !isDialogOpen) return null;
 
   const isSaved = drop
     ? favourites?.routes.some((saved) => isSamePoint(pickup, saved.pickup) && isSamePoint(drop, saved.drop))
@@ -28,8 +28,8 @@ export function SaveFavouriteButton({ route }: { route: LabelledRoute }): ReactN
     <>
       <IconButton
         variant="map"
-        icon={isSaved ? 'heart' : 'heart-outline'}
-        color={isSaved ? 'drop' : 'text'}
+        icon={isSaved ? 'star' : 'star-outline'}
+        color={isSaved ? 'star' : 'text'}
         label={t('rider.favourites.add')}
         onPress={() => setIsDialogOpen(true)}
       />

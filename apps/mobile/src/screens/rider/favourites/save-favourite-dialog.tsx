@@ -3,7 +3,7 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Chip } from '@/components/ui';
-import type { LabelledRoute } from '@/hooks/use-route-draft';
+import { useLabelledPoint, type LabelledRoute } from '@/hooks/use-route-draft';
 import { useDependencies } from '@/hooks/use-services';
 import { useCreateFavouriteMutation } from '@/queries/favourites';
 import { FavouriteSummary, type FavouriteContent } from './favourite-summary';
@@ -36,7 +36,12 @@ export function SaveFavouriteDialog({ route, onSaved, onClose }: SaveFavouriteDi
   const { haptics } = useDependencies();
   const createFavourite = useCreateFavouriteMutation();
   const [selectedSubject, setSelectedSubject] = useState<SaveOption['subject']>('route');
-  const options = listSaveOptions(route);
+  // A new GPS fix must not change what is being saved, although a label may still arrive.
+  const [routeAtOpening] = useState(route);
+  const options = listSaveOptions({
+    pickup: useLabelledPoint(routeAtOpening.pickup?.point ?? null),
+    drop: useLabelledPoint(routeAtOpening.drop?.point ?? null),
+  });
   const selectedOption = options.find(({ subject }) => subject === selectedSubject) ?? options.at(0);
   if (!selectedOption) return null;
 

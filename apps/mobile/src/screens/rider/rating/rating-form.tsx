@@ -1,7 +1,7 @@
 import { countCodePoints, MAX_COMMENT_LENGTH, parseComment, type Trip } from '@tipahiya/shared';
-import { useState, type ReactNode } from 'react';
+import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { View } from 'react-native';
+import { ScrollView, View, type TextInput } from 'react-native';
 import { AppScreen } from '@/components/app-screen';
 import { RequestError } from '@/components/request-error';
 import { Button, StarRatingInput, Text, TextField } from '@/components/ui';
@@ -51,6 +51,13 @@ export function RatingForm({ trip, onRated, onSkip }: RatingFormProps): ReactNod
   const [driverStars, setDriverStars] = useState(0);
   const [appStars, setAppStars] = useState(0);
   const commentField = useParsedField(parseComment);
+  const commentInputRef = useRef<TextInput>(null);
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  // The keyboard shrinks the form, which would leave its last field out of view.
+  function keepCommentVisible(): void {
+    if (commentInputRef.current?.isFocused()) scrollViewRef.current?.scrollToEnd();
+  }
 
   function submitRating(): void {
     const comment = commentField.parseText();
@@ -61,6 +68,7 @@ export function RatingForm({ trip, onRated, onSkip }: RatingFormProps): ReactNod
   return (
     <AppScreen
       title={t('rider.rate.title')}
+      scrollable={false}
       headerRight={<Button variant="text" size="compact" label={t('rider.rate.skip')} onPress={onSkip} />}
       footer={
         <>
@@ -74,21 +82,29 @@ export function RatingForm({ trip, onRated, onSkip }: RatingFormProps): ReactNod
         </>
       }
     >
-      {trip.driver && (
-        <View className="items-center">
-          <DriverPhoto driver={trip.driver} size={72} />
-        </View>
-      )}
-      <StarQuestion subject="driver" starCount={driverStars} onChange={setDriverStars} />
-      <StarQuestion subject="app" starCount={appStars} onChange={setAppStars} />
-      <TextField
-        multiline
-        label={t('rider.rate.comment')}
-        value={commentField.text}
-        onChangeText={commentField.setText}
-        error={commentField.refusalReason && t(`errors.input.comment.${commentField.refusalReason}`)}
-        counter={{ length: countCodePoints(commentField.text), maxLength: MAX_COMMENT_LENGTH }}
-      />
+      <ScrollView
+        ref={scrollViewRef}
+        keyboardShouldPersistTaps="handled"
+        contentContainerClassName="gap-4 px-6 py-3"
+        onLayout={keepCommentVisible}
+      >
+        {trip.driver && (
+          <View className="items-center">
+            <DriverPhoto driver={trip.driver} size={72} />
+          </View>
+        )}
+        <StarQuestion subject="driver" starCount={driverStars} onChange={setDriverStars} />
+        <StarQuestion subject="app" starCount={appStars} onChange={setAppStars} />
+        <TextField
+          ref={commentInputRef}
+          multiline
+          label={t('rider.rate.comment')}
+          value={commentField.text}
+          onChangeText={commentField.setText}
+          error={commentField.refusalReason && t(`errors.input.comment.${commentField.refusalReason}`)}
+          counter={{ length: countCodePoints(commentField.text), maxLength: MAX_COMMENT_LENGTH }}
+        />
+      </ScrollView>
       <DiscardGuard hasUnsavedText={commentField.text.trim() !== ''} />
     </AppScreen>
   );

@@ -3,7 +3,13 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { StatusHeading } from '@/components/status-heading';
-import { EmergencyButton, LatestMessage, QuickMessageButton, TripRoute } from '@/components/trip';
+import {
+  CancelTripButton,
+  EmergencyButton,
+  LatestMessage,
+  QuickMessageButton,
+  TripRoute,
+} from '@/components/trip';
 import { Divider, FieldError, RoundAction, Text } from '@/components/ui';
 import { useDialer } from '@/hooks/use-dialer';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
@@ -66,6 +72,7 @@ export function ActiveTripSheet({ trip, status }: ActiveTripSheetProps): ReactNo
           <TripRoute compact route={trip} />
         </View>
       )}
+      <CancelTripButton trip={trip} />
     </>
   );
 }

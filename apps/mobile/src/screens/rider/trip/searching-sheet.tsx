@@ -3,13 +3,11 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VehicleSideView } from '@/components/artwork';
-import { RequestError } from '@/components/request-error';
 import { StatusHeading } from '@/components/status-heading';
 import { TripRoute } from '@/components/trip';
-import { Button, ProgressBar, Spinner, Text } from '@/components/ui';
+import { ProgressBar, Spinner, Text } from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
 import { formatCountdown } from '@/lib/format';
-import { useCancelTripMutation } from '@/queries/current-trip';
 import type { CurrentTrip } from '@/services/current-trip-service';
 
 function SearchProgress({ trip }: { trip: CurrentTrip }): ReactNode {
@@ -48,22 +46,6 @@ export function SearchingSheet({ trip }: { trip: CurrentTrip }): ReactNode {
       </View>
       <SearchProgress trip={trip} />
       <TripRoute compact route={trip} />
-    </>
-  );
-}
-
-export function CancelSearchButton({ tripId }: { tripId: string }): ReactNode {
-  const { t } = useTranslation();
-  const cancelTrip = useCancelTripMutation(tripId);
-  return (
-    <>
-      <RequestError error={cancelTrip.error} />
-      <Button
-        variant="outline"
-        label={t('rider.searching.cancel')}
-        loading={cancelTrip.isPending}
-        onPress={cancelTrip.mutate}
-      />
     </>
   );
 }

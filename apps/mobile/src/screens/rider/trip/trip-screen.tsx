@@ -1,18 +1,18 @@
-import { canTransition, isActiveStatus, isAwaitingPickup, type Trip } from '@tipahiya/shared';
+import { isActiveStatus, isAwaitingPickup, type Trip } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ReconnectingLabel } from '@/components/connection-status';
 import type { MapContent } from '@/components/map';
 import { MapScreen } from '@/components/map-screen';
-import { CancelTripButton } from '@/components/trip';
 import { useAndroidBack } from '@/hooks/use-android-back';
 import { useBookingShortcut } from '@/hooks/use-booking-shortcut';
 import { useRiderServices } from '@/hooks/use-services';
 import type { CurrentTrip } from '@/services/current-trip-service';
 import { INITIAL_ROUTE_DRAFT } from '@/stores/route-draft-store';
 import { ActiveTripSheet } from './active-trip-sheet';
+import { CancelSearchButton } from './cancel-search-button';
 import { EndedTripActions, EndedTripSheet } from './ended-trip-sheet';
-import { CancelSearchButton, SearchingSheet } from './searching-sheet';
+import { SearchingSheet } from './searching-sheet';
 
 function useTripMap({ status, mode, pickup, drop }: Trip): MapContent {
   const { t } = useTranslation();
@@ -57,12 +57,7 @@ export function TripScreen({ trip }: { trip: CurrentTrip }): ReactNode {
     case 'arrived':
     case 'in_progress':
       return (
-        <MapScreen
-          map={map}
-          topCenter={<ReconnectingLabel />}
-          locate={{ label: t('rider.trip.recenter') }}
-          footer={canTransition(status, 'cancelled', 'rider') && <CancelTripButton trip={trip} />}
-        >
+        <MapScreen map={map} topCenter={<ReconnectingLabel />} locate={{ label: t('rider.trip.recenter') }}>
           <ActiveTripSheet trip={trip} status={status} />
         </MapScreen>
       );

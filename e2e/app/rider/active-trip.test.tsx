@@ -1,0 +1,145 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { MINUTE_MS } from '@tipahiya/shared';
+import { randomUUID } from 'node:crypto';
+import { getPointNorthOf, PICKUP, setUpInMemoryServer, waitUntilSynchronised } from '../support';
+import { launchAtAcceptedTrip, waitUntilTextIsAbsent } from './steps';
+
+const server = setUpInMemoryServer();
+
+function listHostElements() {
+  return screen.UNSAFE_root.findAll((element) => typeof element.type === 'string');
+}
+
+it("shows the driver's photo, initial, number plate and badge, and not the full name", async () => {
+  const { app } = await launchAtAcceptedTrip(server);
+
+  expect(app.screen.getByLabelText('Photo of your driver')).toBeOnTheScreen();
+  expect(app.screen.getByText('Driver R')).toBeOnTheScreen();
+  expect(app.screen.getByText('KA 01 AB 1234')).toBeOnTheScreen();
+  expect(app.screen.getByText('Badge B4521')).toBeOnTheScreen();
+  expect(app.screen.queryByText(/Ramesh/)).not.toBeOnTheScreen();
+});
+
+it("dials the driver's number", async () => {
+  const { app, driver } = await launchAtAcceptedTrip(server);
+
+  await app.press('Call driver');
+
+  expect(app.device.linking.openDialer).toHaveBeenCalledWith(driver.user.phone);
+});
+
+it('moves the marker, the distance and the arrival time with a ping', async () => {
+  const { app, driver } = await launchAtAcceptedTrip(server);
+  const position = getPointNorthOf(PICKUP, 0.7);
+  expect(app.screen.getByText('1 km away · about 4 min')).toBeOnTheScreen();
+
+  await driver.sendPing(position);
+
+  expect(await app.screen.findByText('700 m away · about 3 min')).toBeOnTheScreen();
+  expect(app.getMapProps().driver?.positionSource.getSnapshot()).toMatchObject(position);
+});
+
+it('re-renders nothing outside the marker but the distance line for a ping', async () => {
+  const { app, driver } = await launchAtAcceptedTrip(server);
+  await driver.sendPing(getPointNorthOf(PICKUP, 0.9));
+  await app.screen.findByText(/^900 m away/);
+  // An element gets a new props object whenever its parent renders.
+  const previousProps = new Set(listHostElements().map((element) => element.props));
+
+  await driver.sendPing(getPointNorthOf(PICKUP, 0.7));
+  await app.screen.findByText(/^700 m away/);
+
+  const renderedElements = listHostElements().filter((element) => !previousProps.has(element.props));
+  expect(renderedElements.map((element) => String(element.props.children))).toEqual([
+    '700 m away · about 3 min',
+  ]);
+});
+
+it('shows the age of an old position until the next ping', async () => {
+  const { app, driver } = await launchAtAcceptedTrip(server);
+  await server.advanceTime(2 * MINUTE_MS);
+
+  await app.restart();
+  expect(await app.screen.findByText('Location from 2 min ago')).toBeOnTheScreen();
+
+  await waitUntilSynchronised(app);
+  await driver.sendPing(PICKUP);
+  await waitUntilTextIsAbsent(app, /^Location from/);
+});
+
+it('shows the last known trip as reconnecting on a cold start with no network', async () => {
+  const { app } = await launchAtAcceptedTrip(server);
+
+  app.device.network.setConnected(false);
+  await app.restart();
+
+  expect(await app.screen.findByText('Reconnecting…')).toBeOnTheScreen();
+  expect(app.screen.getByText('KA 01 AB 1234')).toBeOnTheScreen();
+});
+
+it('cancels before the pickup after a confirmation', async () => {
+  const { app, rider, trip } = await launchAtAcceptedTrip(server);
+
+  await app.press('Cancel trip');
+  await app.press('Yes, cancel');
+
+  await app.screen.findByText('Where to?');
+  expect(await rider.getTrip(trip.id)).toMatchObject({ status: 'cancelled', cancelledBy: 'rider' });
+});
+
+it('offers neither Cancel nor Message after the pickup', async () => {
+  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+
+  await driver.markArrived(trip.id);
+  await driver.startTrip(trip.id);
+
+  await app.screen.findByText('On the way to your drop');
+  expect(app.screen.queryByText(/^(Cancel trip|Message)$/)).not.toBeOnTheScreen();
+});
+
+it('exchanges quick messages with the driver', async () => {
+  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+
+  await app.press('Message');
+  await app.press("I'm at the gate");
+  await app.screen.findByText("You sent: I'm at the gate");
+  await driver.sendTripMessage(trip.id, { id: randomUUID(), phrase: 'stuck_in_traffic' });
+
+  expect(await app.screen.findByText('Driver: Stuck in traffic')).toBeOnTheScreen();
+});
+
+it('shares the vehicle, the route and the latest position, with no phone number', async () => {
+  const { app, driver } = await launchAtAcceptedTrip(server);
+  await driver.sendPing({ lat: 12.9415, lng: 77.6245 });
+  await app.screen.findByText(/^700 m away/);
+
+  await app.press('Share my trip');
+
+  expect(app.device.shareSheet.shareText.mock.calls[0][0].split('\n')).toEqual([
+    'My Tipahiya trip',
+    'Auto: KA 01 AB 1234',
+    'Driver R, Badge B4521',
+    'Pickup: Koramangala, Bengaluru',
+    'Drop: Indiranagar, Bengaluru',
+    'Vehicle location: https://www.google.com/maps/search/?api=1&query=12.94150%2C77.62450',
+  ]);
+});
+
+it('dials 112 in two taps', async () => {
+  const { app } = await launchAtAcceptedTrip(server);
+
+  await app.press('Emergency');
+  await app.press('Call 112');
+
+  await waitFor(() => expect(app.device.linking.openDialer).toHaveBeenCalledWith('112'));
+});
+
+it('returns from another screen to the trip when the driver arrives', async () => {
+  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+  await app.openDrawerItem('Help');
+  await app.screen.findByText('The fare');
+
+  await driver.markArrived(trip.id);
+
+  expect(await app.screen.findByText('Driver has arrived')).toBeOnTheScreen();
+});

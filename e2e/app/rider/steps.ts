@@ -1,0 +1,75 @@
+import { waitFor } from '@testing-library/react-native';
+import { BackHandler, DeviceEventEmitter } from 'react-native';
+import {
+  createAcceptedTrip,
+  createOnlineDriver,
+  createRider,
+  createTrack,
+  createTripInProgress,
+  launchApp,
+  type TestApp,
+  type TestServer,
+} from '../support';
+
+export const OWN_PICKUP_TEXT = 'Near Koramangala, Bengaluru';
+
+/** Chooses the drop that lies 4 km from the phone. */
+export async function chooseDrop(app: TestApp) {
+  await app.press('Where to?');
+  await app.enterText('Drop', 'Indira');
+  await app.press(/^Indiranagar/);
+}
+
+export async function launchAtHome(server: TestServer) {
+  const rider = await createRider(server);
+  const app = await launchApp(server, rider);
+  await app.screen.findByText(OWN_PICKUP_TEXT);
+  return { app, rider };
+}
+
+export async function launchAtModePicker(server: TestServer) {
+  const { app, rider } = await launchAtHome(server);
+  await chooseDrop(app);
+  await app.screen.findByText('AC cab');
+  return { app, rider };
+}
+
+/** The rider has granted the notification permission, and the driver is 1 km from the pickup. */
+export async function launchAtAcceptedTrip(server: TestServer) {
+  const rider = await createRider(server);
+  const driver = await createOnlineDriver(server);
+  const app = await launchApp(server, rider, (device) => {
+    device.notifications.permission = 'granted';
+  });
+  const trip = await createAcceptedTrip(rider, driver);
+  await app.screen.findByText('Driver is on the way');
+  return { app, rider, driver, trip };
+}
+
+/** The fare is ₹120 and the tip is ₹16. */
+export async function launchAtPaymentSummary(server: TestServer) {
+  const rider = await createRider(server);
+  const driver = await createOnlineDriver(server);
+  const trip = await createTripInProgress(rider, driver);
+  const app = await launchApp(server, rider);
+  await driver.completeTrip(trip.id, { fare: '120', track: createTrack(5.4) });
+  await app.screen.findByText('Trip completed');
+  return { app, rider, driver, trip };
+}
+
+export async function waitUntilTextIsAbsent(app: TestApp, text: string | RegExp) {
+  await waitFor(() => expect(app.screen.queryByText(text)).not.toBeOnTheScreen());
+}
+
+export function listRequestLines(app: TestApp, pattern: RegExp) {
+  return app.proxy.requestLines.filter((line) => pattern.test(line));
+}
+
+/** `wasHandled` is false when the app leaves the press to Android, which moves it to the background. */
+export function pressAndroidBack() {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
+  DeviceEventEmitter.emit('hardwareBackPress');
+  const wasHandled = exitApp.mock.calls.length === 0;
+  exitApp.mockRestore();
+  return { wasHandled };
+}
