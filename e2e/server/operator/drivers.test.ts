@@ -1,3 +1,4 @@
+import { readFile } from 'node:fs/promises';
 import { MINUTE_MS, SECOND_MS } from '@tipahiya/shared';
 import sharp from 'sharp';
 import { describe, expect, it } from 'vitest';
@@ -58,7 +59,7 @@ it("saves a driver's photo", async () => {
 
   await runCommand('save-driver-photo', driver.phone, filePath);
 
-  expect(await sharp(filePath).metadata()).toMatchObject({ format: 'jpeg', width: 480 });
+  expect(await sharp(await readFile(filePath)).metadata()).toMatchObject({ format: 'jpeg', width: 480 });
 });
 
 describe('verify-driver', () => {

@@ -1,3 +1,5 @@
+import { runMaintenanceStatement } from '@tipahiya/dev-server';
+import { sql } from 'drizzle-orm';
 import getPort from 'get-port';
 import { expect, it } from 'vitest';
 import { recordEvents } from '../support/sockets.ts';
@@ -36,6 +38,18 @@ it('labels a request with its route pattern, not its URL', async () => {
 
   expect(await fetchMetricLines()).toContain(
     'tipahiya_http_request_duration_seconds_count{method="POST",route="/hails/:id/accept",status="200"} 1',
+  );
+});
+
+it('still serves the process metrics when the database is unavailable', async () => {
+  const databaseName = new URL(server.databaseUrl).pathname.slice(1);
+  await runMaintenanceStatement(sql`ALTER DATABASE ${sql.identifier(databaseName)} ALLOW_CONNECTIONS false`);
+  await runMaintenanceStatement(
+    sql`SELECT pg_terminate_backend(pid, 5000) FROM pg_stat_activity WHERE datname = ${databaseName}`,
+  );
+
+  expect(await fetchMetricLines()).toEqual(
+    expect.arrayContaining(['tipahiya_database_up 0', 'tipahiya_connected_sockets 0']),
   );
 });
 

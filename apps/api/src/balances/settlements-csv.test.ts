@@ -51,6 +51,7 @@ it.each(['-50', '-₹50.00', '(50.00)', '₹ (50.00)'])('reads %s as a negative 
 
 it.each([
   'Total,1500,',
+  'Total,1500,412345678901',
   ',1500,Grand Total:',
   'Checked on Monday',
   '9845054321,,',

@@ -62,8 +62,8 @@ function hasNoPayment({ values }: SettlementCsvRow): boolean {
 }
 
 function isTotalsRow({ values, cells }: SettlementCsvRow): boolean {
-  const hasIdentifier = /\p{Nd}/u.test(values.phone + values.vehicleNo + values.driver + values.reference);
-  return !hasIdentifier && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell));
+  const namesDriver = /\p{Nd}/u.test(values.phone + values.vehicleNo + values.driver);
+  return !namesDriver && cells.some((cell) => TOTAL_LABEL_PATTERN.test(cell));
 }
 
 function parseDriverCells({ phone, vehicleNo, driver }: SettlementCsvRow['values']): DriverKey {

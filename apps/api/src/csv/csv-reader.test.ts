@@ -47,8 +47,8 @@ it('marks a row that has a value past the last header', async () => {
   expect(rows.map((row) => row.isWiderThanHeader)).toEqual([true, false]);
 });
 
-it('names the missing column and its aliases', async () => {
-  await expect(readRows('name;y\nMarket;12.9')).rejects.toThrow(/expected a column named lat or latitude$/);
+it('names the missing column', async () => {
+  await expect(readRows('name;y\nMarket;12.9')).rejects.toThrow(/expected a column named lat$/);
 });
 
 it('refuses two columns with the same name', async () => {

@@ -4,7 +4,6 @@ import { CsvError, parse, type Info } from 'csv-parse';
 
 const DELIMITERS = [',', ';', '\t'];
 const MAX_HEADER_LINE_NUMBER = 50;
-const MAX_REPORTED_ALIAS_COUNT = 3;
 const MAX_RECORD_BYTES = 1024 * 1024;
 
 /** Called several times, because the file is read from its start with each delimiter until the header is found. */
@@ -13,7 +12,7 @@ export type OpenStream = () => Readable | Promise<Readable>;
 export interface CsvLayout<Column extends string> {
   /** Header names of each column, most specific first. Case, spaces and punctuation are ignored. */
   aliases: Record<Column, readonly string[]>;
-  /** The header is the first row that has all of these. */
+  /** The header is the first row that has all of these. An error names them, so each should be its own alias. */
   requiredColumns: readonly NoInfer<Column>[];
 }
 
@@ -87,9 +86,7 @@ async function findHeader<Column extends string>(
       if (missingColumns.length < fewestMissingColumns.length) fewestMissingColumns = missingColumns;
     }
   }
-  const descriptions = fewestMissingColumns.map(
-    (column) => `a column named ${aliases[column].slice(0, MAX_REPORTED_ALIAS_COUNT).join(' or ')}`,
-  );
+  const descriptions = fewestMissingColumns.map((column) => `a column named ${column}`);
   throw new ApiError(
     'INVALID_INPUT',
     `no CSV header in the first ${MAX_HEADER_LINE_NUMBER} lines: expected ${descriptions.join(', and ')}`,

@@ -1,8 +1,10 @@
-import { IS_ACTIVE_TRIP, trips, users, type Database, type Executor, type TripRow } from '@tipahiya/database';
-import { eq } from 'drizzle-orm';
+import { IS_ACTIVE_TRIP, trips, users, type Executor, type TripRow } from '@tipahiya/database';
+import { and, eq, gt, gte, or, type SQL } from 'drizzle-orm';
 import { alias } from 'drizzle-orm/pg-core';
-import QueryStream from 'pg-query-stream';
 import { isInDateRange, selectIndianTime, type DateRange } from '../common/indian-date.ts';
+import type { CsvCell } from '../csv/csv-writer.ts';
+
+const EXPORT_PAGE_SIZE = 1000;
 
 const riders = alias(users, 'riders');
 const drivers = alias(users, 'drivers');
@@ -46,22 +48,24 @@ export function listActiveTrips(executor: Executor): Promise<ActiveTrip[]> {
     .orderBy(trips.status, trips.createdAt);
 }
 
-/** Reads the trips searched for in `range` through a cursor. Cells are in the order of TRIP_EXPORT_COLUMNS. */
-export async function* streamTripExportRows(
-  database: Database,
-  range: DateRange,
-): AsyncGenerator<(string | null)[]> {
-  const query = database.executor
-    .select(EXPORT_FIELDS)
-    .from(trips)
-    .where(isInDateRange(trips.createdAt, range))
-    .orderBy(trips.createdAt)
-    .toSQL();
-  const client = await database.acquireClient();
-  try {
-    yield* client.query(new QueryStream(query.sql, query.params, { rowMode: 'array', batchSize: 1000 }));
-  } finally {
-    // Destroys the connection, whose cursor is still open when the consumer has stopped early.
-    client.release(true);
+/** Reads the trips searched for in `range` page by page. Cells are in the order of TRIP_EXPORT_COLUMNS. */
+export async function* streamTripExportRows(executor: Executor, range: DateRange): AsyncGenerator<CsvCell[]> {
+  let isAfterPreviousPage: SQL | undefined;
+  for (;;) {
+    const page = await executor
+      .select({ id: trips.id, createdAt: trips.createdAt, cells: EXPORT_FIELDS })
+      .from(trips)
+      .where(and(isInDateRange(trips.createdAt, range), isAfterPreviousPage))
+      .orderBy(trips.createdAt, trips.id)
+      .limit(EXPORT_PAGE_SIZE);
+    const lastRow = page.at(-1);
+    if (!lastRow) return;
+
+    for (const row of page) yield Object.values(row.cells);
+    const { createdAt, id } = lastRow;
+    isAfterPreviousPage = and(
+      gte(trips.createdAt, createdAt),
+      or(gt(trips.createdAt, createdAt), gt(trips.id, id)),
+    );
   }
 }

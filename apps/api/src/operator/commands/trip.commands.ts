@@ -42,7 +42,7 @@ async function cancelTrip(database: Database, tripId: string): Promise<void> {
 }
 
 async function exportTrips(database: Database, filePath: string, options: Partial<DateRange>): Promise<void> {
-  const rows = streamTripExportRows(database, resolveDateRange(options));
+  const rows = streamTripExportRows(database.executor, resolveDateRange(options));
   const tripCount = await writeCsvFile(filePath, TRIP_EXPORT_COLUMNS, rows);
   console.log(`Trips written to ${filePath}: ${tripCount}.`);
 }
