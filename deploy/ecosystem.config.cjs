@@ -11,6 +11,8 @@ function createProcessConfig(index) {
     name: `tipahiya-${index}`,
     cwd: rootDirectory,
     script: 'apps/api/dist/main.js',
+    // Without a limit, V8 lets the heap grow to several times the live data on a host with much memory.
+    node_args: '--max-old-space-size=1024',
     env: {
       ...settings,
       NODE_ENV: 'production',
@@ -21,7 +23,6 @@ function createProcessConfig(index) {
     kill_timeout: 15_000,
     // The server exits when PostgreSQL is unreachable at start-up, so PM2 must keep trying.
     restart_delay: 2000,
-    min_uptime: 0,
   };
 }
 
