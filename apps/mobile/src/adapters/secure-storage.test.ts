@@ -1,10 +1,13 @@
 import { setItemAsync } from 'expo-secure-store';
 import { secureStorage } from './secure-storage';
 
-jest.mock('expo-secure-store', () => ({ AFTER_FIRST_UNLOCK: 'after-first-unlock', setItemAsync: jest.fn() }));
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'this-device-only',
+  setItemAsync: jest.fn(),
+}));
 
-it('stores values so that a locked iPhone can read them', async () => {
+it('stores values so that only this iPhone can read them, also when locked', async () => {
   await secureStorage.setItem('session', 'value');
 
-  expect(setItemAsync).toHaveBeenCalledWith('session', 'value', { keychainAccessible: 'after-first-unlock' });
+  expect(setItemAsync).toHaveBeenCalledWith('session', 'value', { keychainAccessible: 'this-device-only' });
 });
