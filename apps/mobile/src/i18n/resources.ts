@@ -1,5 +1,6 @@
 import type { Language } from './languages';
 import { en } from './locales/en';
+import { ta } from './locales/ta';
 
 /** The keys of `Texts`, with any string as each value. */
 export type Translation<Texts = typeof en> = {
@@ -14,4 +15,5 @@ declare module 'i18next' {
 
 export const RESOURCES = {
   en: { translation: en },
+  ta: { translation: ta },
 } satisfies Partial<Record<Language, { translation: Translation }>>;
