@@ -1,6 +1,10 @@
 import type { Language } from './languages';
 import { en } from './locales/en';
+import { hi } from './locales/hi';
+import { kn } from './locales/kn';
+import { mr } from './locales/mr';
 import { ta } from './locales/ta';
+import { te } from './locales/te';
 
 /** The keys of `Texts`, with any string as each value. */
 export type Translation<Texts = typeof en> = {
@@ -15,5 +19,9 @@ declare module 'i18next' {
 
 export const RESOURCES = {
   en: { translation: en },
+  hi: { translation: hi },
+  kn: { translation: kn },
+  mr: { translation: mr },
   ta: { translation: ta },
-} satisfies Partial<Record<Language, { translation: Translation }>>;
+  te: { translation: te },
+} satisfies Record<Language, { translation: Translation }>;

@@ -1,0 +1,9 @@
+import type { Translation } from '@/i18n/resources';
+import { account } from './account';
+import { auth } from './auth';
+import { common } from './common';
+import { driver } from './driver';
+import { errors } from './errors';
+import { rider } from './rider';
+
+export const mr: Translation = { account, auth, common, driver, errors, rider };
