@@ -1,8 +1,13 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tipahiya/shared';
 import { randomUUID } from 'node:crypto';
-import { getPointNorthOf, PICKUP, setUpInMemoryServer, waitUntilSynchronised } from '../support';
-import { launchAtAcceptedTrip, waitUntilTextIsAbsent } from './steps';
+import {
+  getPointNorthOf,
+  launchAtAcceptedTrip,
+  PICKUP,
+  setUpInMemoryServer,
+  waitUntilSynchronised,
+} from '../support';
 
 const server = setUpInMemoryServer();
 
@@ -64,7 +69,7 @@ it('shows the age of an old position until the next ping', async () => {
 
   await waitUntilSynchronised(app);
   await driver.sendPing(PICKUP);
-  await waitUntilTextIsAbsent(app, /^Location from/);
+  await app.waitUntilTextIsAbsent(/^Location from/);
 });
 
 it('shows the last known trip as reconnecting on a cold start with no network', async () => {

@@ -1,6 +1,13 @@
 import { waitFor } from '@testing-library/react-native';
-import { DROP, getPointNorthOf, PICKUP, setUpInMemoryServer } from '../support';
-import { launchAtHome, launchAtModePicker, listRequestLines, pressAndroidBack } from './steps';
+import {
+  DROP,
+  getPointNorthOf,
+  launchAtHome,
+  launchAtModePicker,
+  PICKUP,
+  pressAndroidBack,
+  setUpInMemoryServer,
+} from '../support';
 
 const server = setUpInMemoryServer();
 const SEARCH_REQUEST_PATTERN = /^GET \/geocode\/search/;
@@ -34,7 +41,7 @@ describe('address search', () => {
     const app = await launchAtAddressSearch();
     app.proxy.failNextRequest(SEARCH_REQUEST_PATTERN, 'stall');
     await app.enterText('Drop', 'Indira');
-    await waitFor(() => expect(listRequestLines(app, SEARCH_REQUEST_PATTERN)).toHaveLength(1));
+    await waitFor(() => expect(app.proxy.listRequestLines(SEARCH_REQUEST_PATTERN)).toHaveLength(1));
 
     await app.enterText('Drop', 'HSR');
     await app.screen.findByText('HSR Layout');

@@ -1,6 +1,17 @@
 import { waitFor } from '@testing-library/react-native';
-import { createRider, DROP, getPointNorthOf, launchApp, PICKUP, setUpInMemoryServer } from '../support';
-import { chooseDrop, launchAtHome, launchAtModePicker, OWN_PICKUP_TEXT, pressAndroidBack } from './steps';
+import {
+  chooseDrop,
+  createRider,
+  DROP,
+  getPointNorthOf,
+  launchApp,
+  launchAtHome,
+  launchAtModePicker,
+  OWN_PICKUP_TEXT,
+  PICKUP,
+  pressAndroidBack,
+  setUpInMemoryServer,
+} from '../support';
 
 const server = setUpInMemoryServer();
 
@@ -99,7 +110,7 @@ describe('mode picker', () => {
 
     await server.setTipRate('auto', '3.50');
 
-    expect(await app.screen.findByText('₹3.50/km', {}, { timeout: 15_000 })).toBeOnTheScreen();
+    expect(await app.screen.findByText('₹3.50/km')).toBeOnTheScreen();
   });
 
   it.each([

@@ -5,10 +5,11 @@ import {
   createRider,
   DROP,
   launchApp,
+  launchAtHome,
+  launchAtPaymentSummary,
   PICKUP,
   setUpInMemoryServer,
 } from '../support';
-import { launchAtHome, launchAtPaymentSummary, waitUntilTextIsAbsent } from './steps';
 
 const server = setUpInMemoryServer();
 const TRIP_CARD_PATTERN = /Fare ₹120 \+ tip ₹16/;
@@ -43,7 +44,7 @@ describe('payment summary', () => {
     await server.advanceTime(HOUR_MS);
     app.device.appState.setForeground(true);
 
-    await waitUntilTextIsAbsent(app, 'Call driver');
+    await app.waitUntilTextIsAbsent('Call driver');
   });
 });
 

@@ -1,6 +1,15 @@
 import { MAX_FAVOURITE_COUNT } from '@tipahiya/shared';
-import { createRider, DROP, launchApp, PICKUP, setUpInMemoryServer, type TestApp } from '../support';
-import { launchAtHome, launchAtModePicker, OWN_PICKUP_TEXT, waitUntilTextIsAbsent } from './steps';
+import {
+  createRider,
+  DROP,
+  launchApp,
+  launchAtHome,
+  launchAtModePicker,
+  OWN_PICKUP_TEXT,
+  PICKUP,
+  setUpInMemoryServer,
+  type TestApp,
+} from '../support';
 
 const server = setUpInMemoryServer();
 
@@ -91,7 +100,7 @@ it('deletes a favourite after a confirmation', async () => {
   await app.press('Delete Gym');
   await app.press('Delete');
 
-  await waitUntilTextIsAbsent(app, 'Gym');
+  await app.waitUntilTextIsAbsent('Gym');
   expect(await rider.listFavouriteAddresses()).toEqual([]);
 });
 

@@ -3,12 +3,13 @@ import { randomUUID } from 'node:crypto';
 import {
   createTrack,
   getPointNorthOf,
+  launchAtAcceptedTrip,
+  launchAtModePicker,
   PICKUP,
   setUpInMemoryServer,
   waitUntilSynchronised,
   type TestApp,
 } from '../support';
-import { launchAtAcceptedTrip, launchAtModePicker } from './steps';
 
 const server = setUpInMemoryServer();
 

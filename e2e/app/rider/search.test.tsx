@@ -1,6 +1,14 @@
 import { SEARCH_TIMEOUT_MS } from '@tipahiya/shared';
-import { createOnlineDriver, DROP, PICKUP, setUpInMemoryServer, waitUntilSynchronised } from '../support';
-import { launchAtAcceptedTrip, launchAtModePicker, listRequestLines, pressAndroidBack } from './steps';
+import {
+  createOnlineDriver,
+  DROP,
+  launchAtAcceptedTrip,
+  launchAtModePicker,
+  PICKUP,
+  pressAndroidBack,
+  setUpInMemoryServer,
+  waitUntilSynchronised,
+} from '../support';
 
 const server = setUpInMemoryServer();
 const CREATE_TRIP_PATTERN = /^POST \/trips$/;
@@ -65,7 +73,7 @@ it('does not repeat a failed search when the network returns', async () => {
   await app.screen.findByText(/^Could not connect/);
   await waitUntilSynchronised(app);
 
-  expect(listRequestLines(app, CREATE_TRIP_PATTERN)).toHaveLength(1);
+  expect(app.proxy.listRequestLines(CREATE_TRIP_PATTERN)).toHaveLength(1);
   expect((await rider.getActiveTrip()).trip).toBeNull();
 });
 

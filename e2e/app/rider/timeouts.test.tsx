@@ -1,7 +1,6 @@
 import { waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tipahiya/shared';
-import { DROP, getPointNorthOf, PICKUP, setUpRealServer } from '../support';
-import { launchAtAcceptedTrip } from './steps';
+import { DROP, getPointNorthOf, launchAtAcceptedTrip, PICKUP, setUpRealServer } from '../support';
 
 const server = setUpRealServer();
 

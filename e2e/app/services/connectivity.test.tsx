@@ -10,7 +10,7 @@ it('shows the offline banner until the network returns', async () => {
   expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
 
   app.device.network.setConnected(true);
-  await waitFor(() => expect(app.screen.queryByText('You are offline')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('You are offline');
 });
 
 it('counts a network that does not reach the server as offline, and recovers by itself', async () => {
@@ -20,7 +20,7 @@ it('counts a network that does not reach the server as offline, and recovers by 
   expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
 
   app.proxy.setServerReachable(true);
-  await waitFor(() => expect(app.screen.queryByText('You are offline')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('You are offline');
 });
 
 it('reconnects the socket after a restart of the server', async () => {
@@ -31,7 +31,7 @@ it('reconnects the socket after a restart of the server', async () => {
   await waitFor(() => expect(realtimeClient.isConnected()).toBe(false));
   await server.start();
 
-  await waitFor(() => expect(realtimeClient.isConnected()).toBe(true), { timeout: 30_000 });
+  await waitFor(() => expect(realtimeClient.isConnected()).toBe(true));
 });
 
 it('refetches what changed while the phone was offline', async () => {

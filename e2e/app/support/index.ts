@@ -1,6 +1,9 @@
 export * from './accounts';
 export * from './addresses';
+export * from './android-back';
+export * from './driver-steps';
 export * from './launch-app';
+export * from './rider-steps';
 export * from './servers/in-memory-server';
 export * from './servers/real-server';
 export type { TestServer } from './servers/test-server';

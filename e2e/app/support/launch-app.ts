@@ -36,5 +36,5 @@ export async function signIn(server: TestServer, app: TestApp, phone: string) {
   await app.press('Get code');
   await app.screen.findByText('Enter the code');
   await app.enterText('Sign-in code', await getSignInCode(server, phone));
-  await waitFor(() => expect(app.screen.queryByText('Enter the code')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('Enter the code');
 }

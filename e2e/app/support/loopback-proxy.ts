@@ -42,6 +42,10 @@ export class LoopbackProxy {
     this.pendingFaults.push({ pattern, fault });
   }
 
+  listRequestLines(pattern: RegExp) {
+    return this.requestLines.filter((line) => pattern.test(line));
+  }
+
   /** Stops forwarding from the phone without closing anything, as in a dead zone. New connections work. */
   stallOpenConnections() {
     this.phoneSockets.forEach((socket) => socket.pause());

@@ -88,6 +88,14 @@ export class TestApp {
     fireEvent.changeText(await this.screen.findByLabelText(label), text);
   }
 
+  async toggleSwitch(name: string) {
+    fireEvent.press(await this.screen.findByRole('switch', { name, busy: false }));
+  }
+
+  async waitUntilTextIsAbsent(text: string | RegExp) {
+    await waitFor(() => expect(this.screen.queryByText(text)).not.toBeOnTheScreen());
+  }
+
   async openDrawerItem(name: string) {
     await this.press(this.services.i18n.t('common.openMenu'));
     await waitForAnimationFrame();

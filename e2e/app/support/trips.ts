@@ -1,4 +1,10 @@
-import { TRIP_PING_INTERVAL_MS, type CreateTripRequest, type GpsFix } from '@tipahiya/shared';
+import { waitFor } from '@testing-library/react-native';
+import {
+  TRIP_PING_INTERVAL_MS,
+  type CreateTripRequest,
+  type GpsFix,
+  type TripStatus,
+} from '@tipahiya/shared';
 import { randomUUID } from 'node:crypto';
 import type { TestAccount } from './accounts';
 import { DROP, getPointNorthOf, PICKUP } from './addresses';
@@ -57,4 +63,16 @@ export async function createCompletedTrip(
 ) {
   const trip = await createTripInProgress(rider, driver, overrides);
   return driver.completeTrip(trip.id, { fare: '120', track: createTrack(5.4) });
+}
+
+/** Resolves to the server's trip once it has `status`. */
+export function waitForTripStatus(account: TestAccount, tripId: string, status: TripStatus) {
+  return waitFor(
+    async () => {
+      const trip = await account.getTrip(tripId);
+      expect(trip.status).toBe(status);
+      return trip;
+    },
+    { interval: 200 },
+  );
 }

@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { ROLES, type Role } from '@tipahiya/shared';
 import {
   createAcceptedTrip,
@@ -23,7 +22,7 @@ it.each(ROLES)('cancels when a %s confirms', async (role) => {
   const { app, rider, trip } = await openCancelDialog(role);
 
   await app.press('Yes, cancel');
-  await waitFor(() => expect(app.screen.queryByText('Cancel this trip?')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('Cancel this trip?');
 
   expect(await rider.getTrip(trip.id)).toMatchObject({ status: 'cancelled', cancelledBy: role });
 });
@@ -55,5 +54,5 @@ it('closes the confirmation when the trip starts', async () => {
   await driver.markArrived(trip.id);
   await driver.startTrip(trip.id);
 
-  await waitFor(() => expect(app.screen.queryByText('Cancel this trip?')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('Cancel this trip?');
 });

@@ -1,4 +1,3 @@
-import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import {
   createAcceptedTrip,
@@ -45,7 +44,7 @@ it('sends one message when a request is retried after a lost reply', async () =>
   await riderApp.press('Message');
   await riderApp.press("I'm at the gate");
   await riderApp.press('Retry');
-  await waitFor(() => expect(riderApp.screen.queryByText('Send a message')).not.toBeOnTheScreen());
+  await riderApp.waitUntilTextIsAbsent('Send a message');
 
   expect((await driver.getTrip(trip.id)).messages).toHaveLength(1);
 });
@@ -57,5 +56,5 @@ it('offers no messages after pickup', async () => {
   await driver.markArrived(trip.id);
   await driver.startTrip(trip.id);
 
-  await waitFor(() => expect(riderApp.screen.queryByText('Message')).not.toBeOnTheScreen());
+  await riderApp.waitUntilTextIsAbsent('Message');
 });

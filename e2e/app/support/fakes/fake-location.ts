@@ -8,17 +8,20 @@ export class FakeLocation extends FakePermission implements ForegroundLocation {
   readonly watchers = new ListenerSet<GpsFix>();
   areServicesEnabled = true;
   position: Coordinates = PICKUP;
+  /** While false, the app gets only the fixes that the test delivers, however long the test takes. */
+  hasSignal = true;
 
   hasServicesEnabled = async () => this.areServicesEnabled;
 
   getCurrentFix = async () => {
     this.assertAvailable();
+    if (!this.hasSignal) throw new Error('no fix is available: hasSignal is false');
     return this.createFix();
   };
 
   watchFixes = async (listener: (fix: GpsFix) => void) => {
     this.assertAvailable();
-    listener(this.createFix());
+    if (this.hasSignal) listener(this.createFix());
     return this.watchers.add(listener);
   };
 

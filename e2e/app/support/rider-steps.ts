@@ -1,15 +1,8 @@
-import { waitFor } from '@testing-library/react-native';
-import { BackHandler, DeviceEventEmitter } from 'react-native';
-import {
-  createAcceptedTrip,
-  createOnlineDriver,
-  createRider,
-  createTrack,
-  createTripInProgress,
-  launchApp,
-  type TestApp,
-  type TestServer,
-} from '../support';
+import { createOnlineDriver, createRider } from './accounts';
+import { launchApp } from './launch-app';
+import type { TestServer } from './servers/test-server';
+import type { TestApp } from './test-app';
+import { createAcceptedTrip, createTrack, createTripInProgress } from './trips';
 
 export const OWN_PICKUP_TEXT = 'Near Koramangala, Bengaluru';
 
@@ -57,19 +50,9 @@ export async function launchAtPaymentSummary(server: TestServer) {
   return { app, rider, driver, trip };
 }
 
-export async function waitUntilTextIsAbsent(app: TestApp, text: string | RegExp) {
-  await waitFor(() => expect(app.screen.queryByText(text)).not.toBeOnTheScreen());
-}
-
-export function listRequestLines(app: TestApp, pattern: RegExp) {
-  return app.proxy.requestLines.filter((line) => pattern.test(line));
-}
-
-/** `wasHandled` is false when the app leaves the press to Android, which moves it to the background. */
-export function pressAndroidBack() {
-  const exitApp = jest.spyOn(BackHandler, 'exitApp').mockImplementation();
-  DeviceEventEmitter.emit('hardwareBackPress');
-  const wasHandled = exitApp.mock.calls.length === 0;
-  exitApp.mockRestore();
-  return { wasHandled };
+/** Starts on the Rate screen. */
+export async function submitRating(app: TestApp, stars: { driverStars: number; appStars: number }) {
+  await app.press(`Driver: ${stars.driverStars} of 5 stars`);
+  await app.press(`App: ${stars.appStars} of 5 stars`);
+  await app.press('Submit');
 }
