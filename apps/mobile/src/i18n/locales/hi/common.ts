@@ -17,7 +17,7 @@ export const common: Translation['common'] = {
   offline: 'इंटरनेट नहीं है',
   reconnecting: 'कनेक्ट हो रहा है…',
   vehicleNo: 'गाड़ी नंबर {{vehicleNo}}',
-  tipNotice: 'टिप ड्राइवर लेते हैं और वह Tipahiya को जाती है।',
+  tipNotice: 'ड्राइवर टिप लेकर Tipahiya को देते हैं।',
   modes: { auto: 'ऑटो', taxi: 'टैक्सी', ac_cab: 'AC कैब' },
   units: { metres: '{{distance}} मीटर', kilometres: '{{distance}} किमी', perKilometre: '{{amount}}/किमी' },
   payment: {
@@ -56,7 +56,7 @@ export const common: Translation['common'] = {
     on_my_way: 'मैं रास्ते में हूँ',
     stuck_in_traffic: 'ट्रैफ़िक जाम में हूँ',
     arriving_in_two_minutes: 'पहुँचने में दो मिनट लगेंगे',
-    waiting_outside: 'मैं बाहर आपके इंतज़ार में हूँ',
+    waiting_outside: 'गाड़ी बाहर खड़ी है',
     cannot_find_you: 'आप दिख नहीं रहे हैं',
     come_to_main_road: 'मेन रोड पर आ जाइए',
   },

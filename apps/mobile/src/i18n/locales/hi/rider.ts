@@ -47,8 +47,8 @@ export const rider: Translation['rider'] = {
     tip: 'टिप ≈ {{amount}}',
     meter: 'मीटर {{range}}',
     fareIsExtra: 'किराया अलग',
-    estimate: '{{distance}} की सीधी दूरी का अंदाज़ा।',
-    estimateWithMeter: '{{distance}} का अंदाज़ा। मीटर दिन के रेट से।',
+    estimate: '{{distance}} की सीधी दूरी के लिए अंदाज़ा।',
+    estimateWithMeter: '{{distance}} के लिए अंदाज़ा। मीटर दिन के रेट से।',
     search: 'खोजें',
   },
   searching: {

@@ -7,7 +7,7 @@ export const driver: Translation['driver'] = {
   done: 'ಆಯಿತು',
   online: {
     off: { title: 'ಆನ್‌ಲೈನ್ ಆಗಿ', subtitle: 'ಹತ್ತಿರದ ಬುಕಿಂಗ್ ಪಡೆಯಿರಿ' },
-    on: { title: 'ಆನ್‌ಲೈನ್', subtitle: 'ಬುಕಿಂಗ್‌ಗೆ ಕಾಯುತ್ತಿದ್ದೀರಿ' },
+    on: { title: 'ಆನ್‌ಲೈನ್', subtitle: 'ಬುಕಿಂಗ್‌ಗಾಗಿ ಕಾಯುತ್ತಿದ್ದೇವೆ' },
   },
   verification: {
     incomplete: { title: 'ಡ್ರೈವರ್ ವಿವರ ಸೇರಿಸಿ', message: 'ನಿಮ್ಮ ಫೋಟೋ, ಲೈಸೆನ್ಸ್ ಮತ್ತು ಬ್ಯಾಡ್ಜ್ ಬೇಕು.' },
@@ -131,5 +131,10 @@ export const driver: Translation['driver'] = {
     settlements: 'ಹಿಂದೆ ಕಟ್ಟಿದ್ದು',
     correction: 'ತಿದ್ದುಪಡಿ: {{reference}}',
   },
-  speech: { title: 'ಓದಿ ಹೇಳಿ', subtitle: 'ಬುಕಿಂಗ್ ಮತ್ತು ಪ್ರಯಾಣಿಕರ ಮೆಸೇಜ್ ಕೇಳಿಸಿಕೊಳ್ಳಿ' },
+  speech: {
+    title: 'ಧ್ವನಿ ಸೂಚನೆ',
+    subtitle: 'ಬುಕಿಂಗ್ ಮತ್ತು ಪ್ರಯಾಣಿಕರ ಮೆಸೇಜ್ ಕೇಳಿಸಿಕೊಳ್ಳಿ',
+    metres: '{{distance}} ಮೀಟರ್',
+    kilometres: '{{distance}} ಕಿಲೋಮೀಟರ್',
+  },
 };

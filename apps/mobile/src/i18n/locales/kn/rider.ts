@@ -46,7 +46,7 @@ export const rider: Translation['rider'] = {
     title: 'ಗಾಡಿಯ ಬಗೆ',
     tip: 'ಟಿಪ್ಸ್ ≈ {{amount}}',
     meter: 'ಮೀಟರ್ {{range}}',
-    fareIsExtra: 'ಬಾಡಿಗೆ ಬೇರೆ',
+    fareIsExtra: 'ಬಾಡಿಗೆ ಪ್ರತ್ಯೇಕ',
     estimate: '{{distance}} ನೇರ ದೂರಕ್ಕೆ ಅಂದಾಜು.',
     estimateWithMeter: '{{distance}} ದೂರಕ್ಕೆ ಅಂದಾಜು. ಹಗಲಿನ ಮೀಟರ್ ರೇಟ್.',
     search: 'ಹುಡುಕಿ',

@@ -17,7 +17,7 @@ export const common: Translation['common'] = {
   offline: 'इंटरनेट नाही',
   reconnecting: 'कनेक्ट होत आहे…',
   vehicleNo: 'गाडी नंबर {{vehicleNo}}',
-  tipNotice: 'टिप ड्रायव्हर घेतात आणि ती Tipahiya ला जाते.',
+  tipNotice: 'ड्रायव्हर टिप घेऊन ती Tipahiya ला देतात.',
   modes: { auto: 'रिक्षा', taxi: 'टॅक्सी', ac_cab: 'AC कॅब' },
   units: { metres: '{{distance}} मीटर', kilometres: '{{distance}} किमी', perKilometre: '{{amount}}/किमी' },
   payment: {
@@ -57,7 +57,7 @@ export const common: Translation['common'] = {
     stuck_in_traffic: 'गाडी ट्रॅफिकमध्ये अडकली आहे',
     arriving_in_two_minutes: 'दोन मिनिटांत पोहोचत आहे',
     waiting_outside: 'मी बाहेर वाट बघत आहे',
-    cannot_find_you: 'तुम्ही दिसत नाही आहात',
+    cannot_find_you: 'तुम्ही कुठे दिसत नाही',
     come_to_main_road: 'कृपया मेन रोडवर या',
   },
   emergency: {

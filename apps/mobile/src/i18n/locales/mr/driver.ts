@@ -131,5 +131,10 @@ export const driver: Translation['driver'] = {
     settlements: 'आधी भरलेले पैसे',
     correction: 'दुरुस्ती: {{reference}}',
   },
-  speech: { title: 'वाचून दाखवा', subtitle: 'बुकिंग आणि प्रवाशांचे मेसेज ऐका' },
+  speech: {
+    title: 'वाचून दाखवा',
+    subtitle: 'बुकिंग आणि प्रवाशांचे मेसेज ऐका',
+    metres: '{{distance}} मीटर',
+    kilometres: '{{distance}} किलोमीटर',
+  },
 };

@@ -29,7 +29,7 @@ export const errors: Translation['errors'] = {
     TIP_RATE_CHANGED: 'टिपचा दर बदलला आहे. नवीन दर बघून पुन्हा शोधा.',
     TRIP_ID_IN_USE: 'शोध सुरू झाला नाही. पुन्हा शोधा.',
     TRIP_ALREADY_ASSIGNED: 'ट्रिप दुसऱ्याने घेतली',
-    HAIL_EXPIRED: 'या बुकिंगची वेळ संपली.',
+    HAIL_EXPIRED: 'ही बुकिंग आता उपलब्ध नाही.',
     INVALID_TRIP_STATUS: 'ट्रिपमध्ये बदल झाल्यामुळे आता हे करता येणार नाही.',
     FARE_ALREADY_SET: 'या ट्रिपचे भाडे आधीच टाकले आहे. ते बदलता येणार नाही.',
     TRIP_ALREADY_RATED: 'तुम्ही या ट्रिपला आधीच रेटिंग दिले आहे.',

@@ -60,7 +60,7 @@ export const rider: Translation['rider'] = {
     keepSearching: 'शोधत राहा',
   },
   ended: {
-    noDriver: 'ड्रायव्हर मिळाला नाही',
+    noDriver: 'ड्रायव्हर मिळाले नाहीत',
     noDriverAdvice: 'पुन्हा प्रयत्न करा, किंवा दुसरी गाडी निवडा.',
     cancelledBy: { driver: 'ड्रायव्हरने कॅन्सल केले', system: 'ट्रिप कॅन्सल झाली', rider: 'तुम्ही ही ट्रिप कॅन्सल केली' },
     nothingToPay: 'तुम्हाला काहीही द्यायचे नाही.',
@@ -138,7 +138,7 @@ export const rider: Translation['rider'] = {
       arrived: { title: 'ड्रायव्हर आले आहेत', body: '{{vehicleNo}} तुमच्या पिकअपवर आहे.' },
       completed: { title: 'ट्रिप पूर्ण झाली', body: 'भाडे आणि टिप रोख द्या.' },
       cancelled: { title: 'ट्रिप कॅन्सल झाली', body: 'पुन्हा शोधण्यासाठी दाबा.' },
-      no_driver: { title: 'ड्रायव्हर मिळाला नाही', body: 'पुन्हा शोधण्यासाठी दाबा.' },
+      no_driver: { title: 'ड्रायव्हर मिळाले नाहीत', body: 'पुन्हा शोधण्यासाठी दाबा.' },
     },
   },
 };

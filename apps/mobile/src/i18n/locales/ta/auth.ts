@@ -22,7 +22,7 @@ export const auth: Translation['auth'] = {
   },
   role: {
     title: 'உங்களைப் பற்றி',
-    question: 'நீங்கள் பயணியா, டிரைவரா?',
+    question: 'Tipahiya-வில் நீங்கள் யார்?',
     rider: { title: 'நான் பயணி', description: 'ஆட்டோ, டாக்ஸி, ஏசி கார் புக் செய்ய' },
     driver: { title: 'நான் டிரைவர்', description: 'லைசென்ஸ், பேட்ஜ் தேவை' },
     permanence: 'இதைப் பிறகு மாற்ற முடியாது.',

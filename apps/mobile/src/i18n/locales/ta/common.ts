@@ -3,7 +3,7 @@ import type { Translation } from '@/i18n/resources';
 export const common: Translation['common'] = {
   appName: 'Tipahiya',
   back: 'பின்செல்',
-  cancel: 'ரத்து',
+  cancel: 'கேன்சல்',
   close: 'மூடு',
   continue: 'தொடர்க',
   loading: 'லோட் ஆகிறது…',
@@ -24,7 +24,7 @@ export const common: Translation['common'] = {
     distance: 'தூரம்',
     fare: 'கட்டணம்',
     tip: 'டிப்ஸ்',
-    total: 'மொத்த ரொக்கம்',
+    total: 'மொத்தம் (கேஷ்)',
     distanceSources: {
       track: 'பயணத்தில் GPS அளந்த தூரம்',
       route: 'GPS இல்லாததால், பிக்கப் முதல் டிராப் வரை நேர்கோட்டுத் தூரம்',
@@ -36,19 +36,19 @@ export const common: Translation['common'] = {
     rating: 'ரேட்டிங் 5-க்கு {{stars}}',
   },
   cancelTrip: {
-    action: 'ரத்து செய்',
-    title: 'பயணத்தை ரத்து செய்யவா?',
+    action: 'கேன்சல்',
+    title: 'பயணத்தை கேன்சல் செய்யவா?',
     consequences: {
       rider: 'டிரைவரிடம் வர வேண்டாம் என்று சொல்லிவிடுவோம்.',
       driver: 'பயணி வேறு டிரைவரைத் தேட வேண்டியிருக்கும்.',
     },
-    confirm: 'ஆம், ரத்து செய்',
-    dismiss: 'ரத்து வேண்டாம்',
+    confirm: 'ஆம், கேன்சல்',
+    dismiss: 'கேன்சல் வேண்டாம்',
   },
   messages: {
     action: 'மெசேஜ்',
     title: 'மெசேஜ் அனுப்பு',
-    hint: 'அவருக்கு அவர் மொழியிலேயே தெரியும்.',
+    hint: 'அவர் தன் மொழியிலேயே படிப்பார்.',
     from: { rider: 'பயணி: {{message}}', driver: 'டிரைவர்: {{message}}' },
     sent: 'நீங்கள்: {{message}}',
   },
@@ -69,7 +69,7 @@ export const common: Translation['common'] = {
   emergency: {
     action: 'அவசரம்',
     title: 'அவசர உதவி',
-    instruction: 'போனை எடுத்ததும் இதைப் படித்துச் சொல்லுங்கள்.',
+    instruction: 'அவர்கள் போனை எடுத்ததும் இதைப் படித்துச் சொல்லுங்கள்.',
     vehicle: 'வண்டி எண்',
     location: 'நீங்கள் இருக்கும் இடம்',
     distanceFromAddress: '{{address}} என்ற இடத்திலிருந்து சுமார் {{distance}}',

@@ -53,7 +53,7 @@ export const driver: Translation['driver'] = {
     routeDistance: 'ట్రిప్ {{distance}}',
     secondsLeft_one: 'ఇంకా {{count}} సెకను',
     secondsLeft_other: 'ఇంకా {{count}} సెకన్లు',
-    accept: 'ఓకే',
+    accept: 'యాక్సెప్ట్',
     ignore: 'వద్దు',
     view: 'చూడండి',
     cancelled: 'ప్రయాణికులు వెతకడం ఆపేశారు',
@@ -69,7 +69,7 @@ export const driver: Translation['driver'] = {
     tipSoFar: 'ఇప్పటివరకు టిప్',
     unsent: 'ఫోన్‌లో సేవ్ అయింది. సిగ్నల్ రాగానే పంపుతాం.',
     refused: '"{{action}}" సేవ్ కాలేదు',
-    canStillComplete: 'ప్రయాణికులను తీసుకెళ్లి ఉంటే, ఇప్పుడైనా ట్రిప్ పూర్తి చేయవచ్చు.',
+    canStillComplete: 'ప్రయాణికులను తీసుకెళ్లి ఉంటే, ఇప్పటికీ ట్రిప్ పూర్తి చేయవచ్చు.',
     discard: {
       action: 'ఛార్జీ లేకుండా మూసేయండి',
       title: 'ఛార్జీ లేకుండా మూసేయాలా?',
@@ -127,5 +127,10 @@ export const driver: Translation['driver'] = {
     settlements: 'గతంలో కట్టినవి',
     correction: 'సవరణ: {{reference}}',
   },
-  speech: { title: 'చదివి వినిపించండి', subtitle: 'బుకింగ్‌లు, ప్రయాణికుల మెసేజ్‌లు వినండి' },
+  speech: {
+    title: 'చదివి వినిపించండి',
+    subtitle: 'బుకింగ్‌లు, ప్రయాణికుల మెసేజ్‌లు వినండి',
+    metres: '{{distance}} మీటర్ల',
+    kilometres: '{{distance}} కిలోమీటర్ల',
+  },
 };

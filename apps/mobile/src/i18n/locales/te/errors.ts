@@ -35,7 +35,7 @@ export const errors: Translation['errors'] = {
     TRIP_ALREADY_RATED: 'ఈ ట్రిప్‌కు ఇప్పటికే రేటింగ్ ఇచ్చారు.',
     FAVOURITE_LIMIT_REACHED: '{{maxFavouriteCount}} వరకే సేవ్ చేయవచ్చు. కొత్తది చేర్చడానికి ఒకటి డిలీట్ చేయండి.',
     FAVOURITE_LABEL_IN_USE: 'ఇష్టమైనవాటిలో ఈ పేరు ఇప్పటికే ఉంది.',
-    TIP_BALANCE_UNSETTLED: 'ముందు Tipahiya కు టిప్ బాకీ కట్టండి. ఎంతో "సంపాదన" పేజీలో చూడండి.',
+    TIP_BALANCE_UNSETTLED: 'ముందు Tipahiya కు టిప్ బాకీ కట్టండి. ఎంత కట్టాలో "సంపాదన" పేజీలో చూడండి.',
     PAYLOAD_TOO_LARGE: 'ఇది చాలా పెద్దది, పంపడం కుదరదు.',
     RATE_LIMITED: 'చాలాసార్లు ట్రై చేశారు.',
     PHONE_LOCKED: 'చాలాసార్లు తప్పు OTP ఇచ్చినందున ఈ నంబర్ లాక్ అయింది.',
