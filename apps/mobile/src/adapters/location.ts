@@ -3,8 +3,14 @@ import * as Location from 'expo-location';
 import type { ForegroundLocation } from '@/device/location';
 import { convertToPermissionStatus } from './permission';
 
-export const TRACKING_OPTIONS: Location.LocationOptions = {
+const FIX_OPTIONS: Location.LocationOptions = {
   accuracy: Location.Accuracy.High,
+  // Android's "Location accuracy" dialog pauses the app. The watcher restarts on resume, and would reopen it.
+  mayShowUserSettingsDialog: false,
+};
+
+export const TRACKING_OPTIONS: Location.LocationOptions = {
+  ...FIX_OPTIONS,
   // Android only: iOS reports about one fix a second.
   timeInterval: TRIP_PING_INTERVAL_MS,
   // Accuracy.High implies a 50 m filter, with which a parked driver would get no fixes.
@@ -30,7 +36,7 @@ export const location: ForegroundLocation = {
   async getCurrentFix() {
     const position =
       (await Location.getLastKnownPositionAsync(RECENT_FIX_OPTIONS)) ??
-      (await Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.High }));
+      (await Location.getCurrentPositionAsync(FIX_OPTIONS));
     return convertToGpsFix(position);
   },
 
