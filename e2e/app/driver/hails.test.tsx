@@ -1,6 +1,11 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
-import { createOnlineDriver, createRider, createSearchingTrip, setUpInMemoryServer } from '../support';
-import { flipSwitch, launchOnlineDriver } from './driver-steps';
+import {
+  createOnlineDriver,
+  createRider,
+  createSearchingTrip,
+  launchOnlineDriver,
+  setUpInMemoryServer,
+} from '../support';
 
 const server = setUpInMemoryServer();
 
@@ -93,7 +98,7 @@ it('opens the card from its notification', async () => {
 it('speaks no hail after speech is turned off in Profile', async () => {
   const { app, rider } = await launchOnlineDriver(server);
   await app.openDrawerItem('Profile');
-  await flipSwitch(app, 'Speak aloud');
+  await app.toggleSwitch('Speak aloud');
 
   await createSearchingTrip(rider);
   await app.screen.findByText('1 km to pickup');

@@ -1,19 +1,16 @@
 import { waitFor } from '@testing-library/react-native';
-import { MINUTE_MS } from '@tipahiya/shared';
-import {
-  createSearchingTrip,
-  createTrack,
-  setUpRealServer,
-  waitUntilSynchronised,
-  type TestApp,
-} from '../support';
 import {
   completeTrip,
+  createSearchingTrip,
+  createTrack,
   launchAcceptedTrip,
   launchOnlineDriver,
   launchTripInProgress,
+  setUpRealServer,
   waitForTripStatus,
-} from './driver-steps';
+  waitUntilSynchronised,
+  type TestApp,
+} from '../support';
 
 const server = setUpRealServer();
 
@@ -59,7 +56,7 @@ it('reopens at each step with no signal, and sends the steps when the signal ret
 
 it('keeps the track across kills and while no view is mounted', async () => {
   const { app, rider, trip } = await launchTripInProgress(server);
-  const track = createTrack(5.4, Date.now() + MINUTE_MS);
+  const track = createTrack(5.4);
 
   await app.device.backgroundLocation.deliverFixes(track.slice(0, 40));
   await restartWithoutViewOrSocket(app);

@@ -1,14 +1,18 @@
 import { waitFor } from '@testing-library/react-native';
-import { HOUR_MS } from '@tipahiya/shared';
-import { createSearchingTrip, createTrack, setUpRealServer } from '../support';
+import { HOUR_MS, MINUTE_MS } from '@tipahiya/shared';
 import {
   completeTrip,
+  createSearchingTrip,
+  createTrack,
+  DROP,
   launchAcceptedTrip,
   launchOnlineDriver,
   launchTripInProgress,
+  setUpRealServer,
   startTrip,
   waitForTripStatus,
-} from './driver-steps';
+  waitUntilSynchronised,
+} from '../support';
 
 const server = setUpRealServer();
 
@@ -37,9 +41,7 @@ it.each(['drop_request', 'drop_reply'] as const)('applies each step once after a
 
   await startTrip(app);
   await completeTrip(app, '120');
-  await waitFor(() =>
-    expect(app.proxy.requestLines.filter((line) => line.endsWith('/complete'))).toHaveLength(2),
-  );
+  await waitFor(() => expect(app.proxy.listRequestLines(/complete$/)).toHaveLength(2));
 
   expect(await waitForTripStatus(rider, trip.id, 'completed')).toMatchObject({ version: trip.version + 3 });
   expect(await listStatusNotifications()).toEqual(['accepted', 'arrived', 'completed']);
@@ -51,10 +53,25 @@ it('keeps the order of the steps behind a stalled request', async () => {
 
   await startTrip(app);
   await completeTrip(app, '120');
-  await waitForTripStatus(rider, trip.id, 'completed', 30_000);
+  await waitFor(() => expect(app.proxy.listRequestLines(/arrive$/)).toHaveLength(2), { timeout: 20_000 });
+  await waitForTripStatus(rider, trip.id, 'completed');
 
   const actions = app.proxy.requestLines.flatMap((line) => /^POST \/trips\/.*\/(\w+)$/.exec(line)?.[1] ?? []);
   expect(actions).toEqual(['arrive', 'arrive', 'start', 'complete']);
+});
+
+it('reports the position again, before the heartbeat would fail, when every connection is half-open', async () => {
+  const { app, driver } = await launchOnlineDriver(server);
+  await waitUntilSynchronised(app);
+  app.proxy.stallOpenConnections();
+
+  await waitFor(
+    async () => {
+      await app.device.backgroundLocation.deliverFixes([{ ...DROP, timestampMs: Date.now() + MINUTE_MS }]);
+      expect((await driver.getDriverProfile()).location?.lat).toBe(DROP.lat);
+    },
+    { interval: 500, timeout: 30_000 },
+  );
 });
 
 it('opens the trip when the reply to Accept is lost', async () => {
@@ -84,7 +101,7 @@ it('tells the driver why a step taken with no signal was refused', async () => {
 it('completes a trip that the server timed out, with the distance driven since', async () => {
   const { app, rider, trip } = await launchTripInProgress(server);
   await server.advanceTime(HOUR_MS);
-  await server.advanceTime(3 * 60_000);
+  await server.advanceTime(MINUTE_MS);
   await app.screen.findByText('Tipahiya cancelled the trip');
 
   await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
@@ -101,4 +118,15 @@ it('reports that a trip which the operator cancelled was not completed', async (
 
   await app.screen.findByText('Tipahiya cancelled the trip');
   expect(await app.screen.findByText('"Complete" was not saved')).toBeOnTheScreen();
+});
+
+it('closes a trip that the system cancelled without a fare', async () => {
+  const { app } = await launchTripInProgress(server);
+  await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+  await server.advanceTime(MINUTE_MS);
+
+  await app.press('Close without a fare');
+  await app.press('Yes, close');
+
+  expect(await app.screen.findByText('Waiting for hails')).toBeOnTheScreen();
 });

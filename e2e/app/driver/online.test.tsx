@@ -1,18 +1,24 @@
 import { waitFor } from '@testing-library/react-native';
-import { createDriver, createOnlineDriver, launchApp, setUpInMemoryServer, type TestApp } from '../support';
-import { flipSwitch, launchOnlineDriver } from './driver-steps';
+import {
+  createDriver,
+  createOnlineDriver,
+  launchApp,
+  launchOnlineDriver,
+  setUpInMemoryServer,
+  type TestApp,
+} from '../support';
 
 const server = setUpInMemoryServer();
 
 async function goOnlineForFirstTime(app: TestApp) {
-  await flipSwitch(app, 'Go online');
+  await app.toggleSwitch('Go online');
   await app.press('Continue');
 }
 
 it('explains the use of location before the prompt and the service', async () => {
   const app = await launchApp(server, await createDriver(server));
 
-  await flipSwitch(app, 'Go online');
+  await app.toggleSwitch('Go online');
   await app.screen.findByText('Share your location?');
   expect(app.device.location.promptCount).toBe(0);
 
@@ -54,7 +60,7 @@ it('sends a driver who denies location to the settings, and goes online on retur
   expect(app.proxy.requestLines).not.toContain('PUT /drivers/me/online');
 
   app.device.location.permission = 'granted';
-  await flipSwitch(app, 'Go online');
+  await app.toggleSwitch('Go online');
 
   expect(await app.screen.findByText('Waiting for hails')).toBeOnTheScreen();
 });
@@ -76,7 +82,7 @@ it('warns an online driver who has lost the permission, until it is granted agai
 
   await app.press('Allow');
 
-  await waitFor(() => expect(app.screen.queryByText('Not receiving hails')).not.toBeOnTheScreen());
+  await app.waitUntilTextIsAbsent('Not receiving hails');
 });
 
 it('links to the settings when the service cannot start', async () => {
@@ -105,7 +111,7 @@ it('shows the true state when the reply to going offline is lost', async () => {
   const { app } = await launchOnlineDriver(server);
   app.proxy.failNextRequest(/online$/, 'drop_reply');
 
-  await flipSwitch(app, 'Online');
+  await app.toggleSwitch('Online');
 
   expect(await app.screen.findByRole('switch', { name: 'Go online' })).not.toBeChecked();
   expect(app.screen.queryByText(/Could not connect/)).not.toBeOnTheScreen();

@@ -1,5 +1,12 @@
-import { createAccount, createDriver, launchApp, setUpInMemoryServer, type TestApp } from '../support';
-import { launchAcceptedTrip, launchOnlineDriver } from './driver-steps';
+import {
+  createAccount,
+  createDriver,
+  launchAcceptedTrip,
+  launchApp,
+  launchOnlineDriver,
+  setUpInMemoryServer,
+  type TestApp,
+} from '../support';
 
 const server = setUpInMemoryServer();
 

@@ -1,13 +1,18 @@
 import { fireEvent, waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
-import { createSearchingTrip, createTrack, DROP, PICKUP, setUpInMemoryServer } from '../support';
 import {
   completeTrip,
+  createSearchingTrip,
+  createTrack,
+  DROP,
   launchAcceptedTrip,
   launchTripInProgress,
+  PICKUP,
+  pressAndroidBack,
+  setUpInMemoryServer,
   startTrip,
   waitForTripStatus,
-} from './driver-steps';
+} from '../support';
 
 const server = setUpInMemoryServer();
 
@@ -121,11 +126,14 @@ it('dials 112 in two taps', async () => {
   expect(app.device.linking.openDialer).toHaveBeenCalledWith('112');
 });
 
-it('goes back from another screen to the trip', async () => {
+it("returns to the trip with Android's back button, which never leaves it", async () => {
   const { app } = await launchAcceptedTrip(server);
   await app.openDrawerItem('Help');
+  await app.screen.findByText('The fare');
 
-  await app.press('Back');
+  pressAndroidBack();
+  await app.screen.findByText('Go to the pickup');
 
-  expect(await app.screen.findByText('Go to the pickup')).toBeOnTheScreen();
+  expect(pressAndroidBack()).toEqual({ wasHandled: false });
+  expect(app.screen.getByText('Go to the pickup')).toBeOnTheScreen();
 });

@@ -23,9 +23,5 @@ export function CommandStatus(): ReactNode {
     );
   }
   const hasWaitingCommands = isOffline && commands.length > 0;
-  return (
-    hasWaitingCommands && (
-      <Banner tone="neutral" icon="cloud-upload-outline" message={t('driver.trip.unsent')} />
-    )
-  );
+  return hasWaitingCommands && <Banner icon="cloud-upload-outline" message={t('driver.trip.unsent')} />;
 }

@@ -12,10 +12,15 @@ function countSounds(session) {
   return session.device.notifications.show.mock.calls.filter(([{ isSilent }]) => !isSilent).length;
 }
 
-it('speaks the pickup and its distance', async () => {
-  const session = await startHailedSession();
+it.each([
+  [0.43, 'New hail. Koramangala, 400 metres away'],
+  [1.24, 'New hail. Koramangala, 1.2 kilometres away'],
+])('speaks a pickup at %s km as "%s"', async (pickupDistanceKm, expectedText) => {
+  const session = await new DriverSession().start();
 
-  expect(session.device.speech.speak.mock.calls).toEqual([['New hail. Koramangala, 1 km away', 'en-IN']]);
+  await session.emitEvent('hail', createHail({ pickupDistanceKm }));
+
+  expect(session.device.speech.speak.mock.calls).toEqual([[expectedText, 'en-IN']]);
 });
 
 it('notifies on a channel of the highest importance', async () => {

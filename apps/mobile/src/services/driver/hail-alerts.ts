@@ -21,6 +21,16 @@ function describePickup(t: TFunction, { pickup, pickupDistanceKm }: Hail): strin
   return t('driver.hail.summary', { pickup: pickup.text, distance: formatDistance(t, pickupDistanceKm) });
 }
 
+/** Rounds to 100 m and spells the unit out, because a speech engine may read an abbreviation letter by letter. */
+function describeHailAloud(t: TFunction, { pickup, pickupDistanceKm }: Hail): string {
+  const distanceM = Math.max(1, Math.round(pickupDistanceKm * 10)) * 100;
+  const distance =
+    distanceM < 1000
+      ? t('driver.speech.metres', { distance: distanceM })
+      : t('driver.speech.kilometres', { distance: (distanceM / 1000).toFixed(1) });
+  return `${t('driver.hail.title')}. ${t('driver.hail.summary', { pickup: pickup.text, distance })}`;
+}
+
 /** Keeps one notification for all pending hails, and sounds and speaks once for each trip. */
 export async function startHailAlerts(
   { i18n: { t }, userStorage, dependencies }: SessionServices,
@@ -39,7 +49,7 @@ export async function startHailAlerts(
       tripIds: [...tripIds, hail.tripId].slice(-MAX_ANNOUNCED_TRIP_COUNT),
     }));
     dependencies.haptics.play('warning');
-    notifier.speakText(`${t('driver.hail.title')}. ${describePickup(t, hail)}`);
+    notifier.speakText(describeHailAloud(t, hail));
   }
 
   function updateAlerts(): void {

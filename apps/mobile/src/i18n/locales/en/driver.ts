@@ -131,5 +131,10 @@ export const driver = {
     settlements: 'Past payments',
     correction: 'Correction: {{reference}}',
   },
-  speech: { title: 'Speak aloud', subtitle: 'Hear hails and messages from riders' },
+  speech: {
+    title: 'Speak aloud',
+    subtitle: 'Hear hails and messages from riders',
+    metres: '{{distance}} metres',
+    kilometres: '{{distance}} kilometres',
+  },
 };

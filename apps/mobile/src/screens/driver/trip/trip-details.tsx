@@ -32,8 +32,8 @@ interface TripHeadingProps {
 export function TripHeading({ trip: { riderFirstName }, status, destination }: TripHeadingProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View>
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3">
+    <View className="gap-0.5">
+      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
         <StatusHeading className="max-w-full" text={t(`driver.trip.status.${status}`)} />
         {riderFirstName ? (
           <View

@@ -54,6 +54,7 @@ export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus
           message={t('driver.trip.canStillComplete')}
         />
       )}
+      {isCancelled && <DiscardTripButton tripId={trip.id} />}
       <DeviceProblemBanner isOnTrip />
       <LatestMessage trip={trip} />
       {status === 'arrived' ? (
@@ -61,10 +62,10 @@ export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus
       ) : (
         <DestinationAddress kind={destinationKind} address={destination} />
       )}
-      {status === 'in_progress' && <RunningTotals trip={trip} />}
       <TripActions trip={trip} destination={destination} />
+      {status === 'in_progress' && <RunningTotals trip={trip} />}
       <CommandStatus />
-      {isCancelled ? <DiscardTripButton tripId={trip.id} /> : <CancelTripButton trip={trip} />}
+      <CancelTripButton trip={trip} />
     </MapScreen>
   );
 }
