@@ -7,6 +7,7 @@ import { TcpProxy } from '../../../bench/src/faults/tcp-proxy.ts';
 import { getOutcome } from '../support/outcomes.ts';
 import { server, useServerPerTest } from '../support/test-server.ts';
 import { createSearchingTrip } from '../support/trips.ts';
+import { interruptAtTripLock } from './trip-lock.ts';
 
 // These tests wait for PostgreSQL's timeouts, which the fake clock cannot advance.
 const POLL_OPTIONS = { timeout: 40_000, interval: 500 };
@@ -27,27 +28,14 @@ async function switchToProxiedServer() {
   return proxiedServer;
 }
 
-/** Sends a request that locks the trip, and freezes its connection just before it gets the lock. */
-async function freezeWithTripLock(sendRequest) {
-  const listLockWaiters = () =>
-    server.runSql(
-      `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-  let outcome;
-  await server.database.runTransaction(async (transaction) => {
-    await transaction.execute('SELECT FROM trips FOR UPDATE');
-    outcome = getOutcome(sendRequest());
-    await expect.poll(listLockWaiters).toHaveLength(1);
-    proxy.freezeConnections();
-  });
-  return outcome;
-}
-
 it('ends a search whose trip is locked by a lost connection', async () => {
   const { driver, hail } = await createSearchingTrip();
   const { url, clock } = await switchToProxiedServer();
 
-  const outcome = await freezeWithTripLock(() => new ApiClient(url, driver.token).acceptHail(hail.id));
+  const outcome = await interruptAtTripLock(
+    () => getOutcome(new ApiClient(url, driver.token).acceptHail(hail.id)),
+    () => proxy.freezeConnections(),
+  );
 
   expect(outcome).toBe('DATABASE_UNAVAILABLE');
   const advanceAndListTrips = () =>

@@ -23,11 +23,7 @@ export interface HailBatch {
 
 export type ExpiredHail = Pick<HailRow, 'id' | 'tripId' | 'driverId'>;
 
-const IS_OPEN_HAIL_OF_DRIVER = and(
-  eq(hails.driverId, sql.placeholder('driverId')),
-  gt(hails.expiresAt, sql.placeholder('now')),
-  IS_PENDING_HAIL,
-);
+const IS_OPEN_HAIL = and(IS_PENDING_HAIL, gt(hails.expiresAt, sql.placeholder('now')));
 
 export async function insertHails(
   executor: Executor,
@@ -64,17 +60,17 @@ const getPendingHailsStatement = defineStatement((executor) =>
     .select({ hail: hails, trip: trips })
     .from(hails)
     .innerJoin(trips, eq(trips.id, hails.tripId))
-    .where(IS_OPEN_HAIL_OF_DRIVER)
+    .where(and(sql`${hails.driverId} = ANY(${sql.placeholder('driverIds')})`, IS_OPEN_HAIL))
     .orderBy(hails.expiresAt)
     .prepare('list_pending_hails'),
 );
 
 export async function listPendingHails(
   executor: Executor,
-  driverId: string,
+  driverIds: string[],
   now: Date,
 ): Promise<{ hail: HailRow; trip: TripRow }[]> {
-  const rows = await getPendingHailsStatement(executor).execute({ driverId, now });
+  const rows = await getPendingHailsStatement(executor).execute({ driverIds, now });
   // In SQL, this condition would let the planner start from all searching trips instead of from the driver's hails.
   return rows.filter(({ trip }) => trip.status === 'searching');
 }
@@ -143,7 +139,7 @@ const getExpireDriverHailsStatement = defineStatement((executor) => {
   const unlockedHailIds = executor
     .select({ id: hails.id })
     .from(hails)
-    .where(IS_OPEN_HAIL_OF_DRIVER)
+    .where(and(eq(hails.driverId, sql.placeholder('driverId')), IS_OPEN_HAIL))
     .for('update', { skipLocked: true });
   return buildExpiryQuery(executor, sql`${hails.id} = ANY(ARRAY${unlockedHailIds})`).prepare(
     'expire_driver_hails',

@@ -1,6 +1,7 @@
 import {
   defineStatement,
   IS_SEARCHING_TRIP,
+  tipRates,
   trips,
   type DriverProfileRow,
   type Executor,
@@ -10,9 +11,16 @@ import {
 import { and, eq, gt, lte, sql } from 'drizzle-orm';
 import { NEXT_TRIP_VERSION } from '../trips/trips.repository.ts';
 
-/** Returns undefined when the id exists or the rider has an active trip. */
-export async function insertTrip(executor: Executor, trip: NewTripRow): Promise<TripRow | undefined> {
-  const [insertedTrip] = await executor.insert(trips).values(trip).onConflictDoNothing().returning();
+export type NewTrip = Omit<NewTripRow, 'tipRate'>;
+
+/** Inserts the trip at its mode's tip rate. Returns undefined when the id exists or the rider has an active trip. */
+export async function insertTrip(executor: Executor, trip: NewTrip): Promise<TripRow | undefined> {
+  const tipRate = sql`(SELECT ${tipRates.ratePerKm} FROM ${tipRates} WHERE ${eq(tipRates.mode, trip.mode)})`;
+  const [insertedTrip] = await executor
+    .insert(trips)
+    .values({ ...trip, tipRate })
+    .onConflictDoNothing()
+    .returning();
   return insertedTrip;
 }
 

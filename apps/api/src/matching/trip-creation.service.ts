@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { Database, type NewTripRow, type TripRow } from '@tipahiya/database';
+import { Database, type TripRow } from '@tipahiya/database';
 import {
   ApiError,
   calculateRouteDistanceKm,
@@ -13,22 +13,20 @@ import { Clock } from '../common/clock.ts';
 import { mapRouteToColumns } from '../common/route-columns.ts';
 import { assertRouteIsBookable } from '../common/route-validation.ts';
 import { HailPublisher } from '../hails/hail.publisher.ts';
-import { getTipRate } from '../tip-rates/tip-rates.repository.ts';
 import { createTripNotFoundError } from '../trips/trip-assertions.ts';
 import { findTripDetails, getTripDetails } from '../trips/trip-details.repository.ts';
 import { mapTrip } from '../trips/trip.mapper.ts';
 import { TripPublisher } from '../trips/trip.publisher.ts';
 import { runSearchRound } from './search-round.ts';
-import { insertTrip } from './searches.repository.ts';
+import { insertTrip, type NewTrip } from './searches.repository.ts';
 
-function buildTripRow(riderId: string, request: CreateTripRequest, tipRate: string, now: Date): NewTripRow {
+function buildTripRow(riderId: string, request: CreateTripRequest, now: Date): NewTrip {
   return {
     id: request.id,
     riderId,
     mode: request.mode,
     ...mapRouteToColumns(request),
     routeDistanceKm: calculateRouteDistanceKm(request.pickup, request.drop),
-    tipRate,
     createdAt: now,
     searchExpiresAt: addMilliseconds(now, SEARCH_TIMEOUT_MS),
   };
@@ -59,14 +57,13 @@ export class TripCreationService {
 
     const now = this.clock.getCurrentTime();
     const result = await this.database.runTransaction(async (transaction) => {
-      const tipRate = await getTipRate(transaction, request.mode);
-      const trip = await insertTrip(transaction, buildTripRow(riderId, request, tipRate, now));
+      const trip = await insertTrip(transaction, buildTripRow(riderId, request, now));
       if (!trip) return null;
       // Checked after the insert, so that a repeated request still succeeds after a rate change.
-      if (!isSameAmount(tipRate, request.tipRate)) {
+      if (!isSameAmount(trip.tipRate, request.tipRate)) {
         throw new ApiError(
           'TIP_RATE_CHANGED',
-          `tipRate is ${request.tipRate}, expected the current rate ${tipRate}`,
+          `tipRate is ${request.tipRate}, expected the current rate ${trip.tipRate}`,
         );
       }
       const hailBatch = await runSearchRound(transaction, { trip, previousHails: [], now });

@@ -11,8 +11,8 @@ import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { lte, sql } from 'drizzle-orm';
 import type { PgColumn } from 'drizzle-orm/pg-core';
 
-// Bounds the duration of one statement. A larger backlog is deleted over several runs.
-const MAX_DELETED_ROW_COUNT = 100_000;
+// Keeps one statement well within its timeout. A larger backlog is deleted over several runs.
+const MAX_DELETED_ROW_COUNT = 50_000;
 
 /** A row is deleted `retentionMs` after the time in `column`. */
 const RETENTION_RULES: { column: PgColumn; retentionMs: number }[] = [

@@ -1,6 +1,6 @@
 import { Inject, Injectable, type OnApplicationBootstrap, type OnModuleDestroy } from '@nestjs/common';
 import { Database, isDatabaseUnavailable } from '@tipahiya/database';
-import { MINUTE_MS, SECOND_MS } from '@tipahiya/shared';
+import { SECOND_MS } from '@tipahiya/shared';
 import { Clock, type StopTask } from '../common/clock.ts';
 import { LOGGER, type Logger } from '../common/logger.ts';
 import { SearchRoundsService } from '../matching/search-rounds.service.ts';
@@ -34,7 +34,7 @@ export class SchedulerService implements OnApplicationBootstrap, OnModuleDestroy
     this.scheduleJob('outbox', SECOND_MS, () => this.outboxService.publishPendingEvents());
     this.scheduleJob('session check', 30 * SECOND_MS, () => this.realtimeGateway.disconnectEndedSessions());
     this.scheduleJob('process lock', SECOND_MS, () => this.processLockService.ensureLock());
-    this.scheduleJob('retention', MINUTE_MS, () =>
+    this.scheduleJob('retention', 10 * SECOND_MS, () =>
       deleteExpiredRows(this.database.executor, this.clock.getCurrentTime()),
     );
   }

@@ -1,13 +1,9 @@
-import { getOnlyRow, tipRates, type Executor, type TipRateRow } from '@tipahiya/database';
+import { tipRates, type Executor, type TipRateRow } from '@tipahiya/database';
 import type { Mode } from '@tipahiya/shared';
 import { eq } from 'drizzle-orm';
 
 export function listTipRates(executor: Executor): Promise<TipRateRow[]> {
   return executor.select().from(tipRates).orderBy(tipRates.mode);
-}
-
-export async function getTipRate(executor: Executor, mode: Mode): Promise<string> {
-  return getOnlyRow(await executor.select().from(tipRates).where(eq(tipRates.mode, mode))).ratePerKm;
 }
 
 export async function updateTipRate(executor: Executor, mode: Mode, ratePerKm: string): Promise<void> {

@@ -6,13 +6,15 @@ import {
   type Coordinates,
   type PingResponse,
 } from '@tipahiya/shared';
+import { Batcher } from '../common/batcher.ts';
 import { Clock } from '../common/clock.ts';
 import { LOGGER, type Logger } from '../common/logger.ts';
 import { HailsService } from '../hails/hails.service.ts';
 import { NotificationsService } from '../notifications/notifications.service.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
-import { PingBatcher, type PingBatch } from './ping-batcher.ts';
 import { markNearbyNotified, storePings, type Ping, type TrackedTrip } from './tracking.repository.ts';
+
+const PING_BATCH_INTERVAL_MS = 100;
 
 function isNearbyNotificationDue(trip: TrackedTrip, ping: Ping): boolean {
   if (trip.status !== 'accepted' || trip.nearbyNotified) return false;
@@ -21,7 +23,7 @@ function isNearbyNotificationDue(trip: TrackedTrip, ping: Ping): boolean {
 
 @Injectable()
 export class TrackingService implements OnApplicationShutdown {
-  private readonly batcher = new PingBatcher((batch) => this.processBatch(batch));
+  private readonly batcher = new Batcher(PING_BATCH_INTERVAL_MS, (pings: Ping[]) => this.processPings(pings));
 
   constructor(
     private readonly database: Database,
@@ -36,7 +38,7 @@ export class TrackingService implements OnApplicationShutdown {
   async recordPing(driverId: string, { lat, lng }: Coordinates): Promise<TrackedTrip | undefined> {
     // The time is the server's, so that a wrong phone clock has no effect.
     const receivedAt = this.clock.getCurrentTime();
-    const tripsByDriverId = await this.batcher.addPing({ driverId, lat, lng, receivedAt });
+    const tripsByDriverId = await this.batcher.addItem({ driverId, lat, lng, receivedAt });
     return tripsByDriverId.get(driverId);
   }
 
@@ -51,16 +53,17 @@ export class TrackingService implements OnApplicationShutdown {
     await this.batcher.waitUntilIdle();
   }
 
-  private async processBatch(batch: PingBatch): Promise<Map<string, TrackedTrip>> {
+  private async processPings(pings: Ping[]): Promise<Map<string, TrackedTrip>> {
+    const latestPings = new Map(pings.map((ping) => [ping.driverId, ping]));
     try {
-      const trips = await storePings(this.database.executor, [...batch.values()]);
+      const trips = await storePings(this.database.executor, [...latestPings.values()]);
       for (const trip of trips) {
-        const ping = batch.get(trip.driverId);
+        const ping = latestPings.get(trip.driverId);
         if (ping) await this.forwardPingToRider(trip, ping);
       }
       return new Map(trips.map((trip) => [trip.driverId, trip]));
     } catch (error) {
-      this.logger.error({ error, pingCount: batch.size }, 'ping batch failed');
+      this.logger.error({ error, pingCount: pings.length }, 'ping batch failed');
       throw error;
     }
   }

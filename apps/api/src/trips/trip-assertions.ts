@@ -1,5 +1,6 @@
 import type { Executor, TripRow } from '@tipahiya/database';
 import { ApiError, canTransition, type Role, type TripStatus } from '@tipahiya/shared';
+import { findTripDetails, type TripDetails } from './trip-details.repository.ts';
 import { findActiveTrip, lockTrip } from './trips.repository.ts';
 
 /** Another user's trip gets this error too, so that a response does not reveal which ids exist. */
@@ -19,6 +20,16 @@ export async function lockOwnTrip(transaction: Executor, userId: string, tripId:
   const trip = await lockTrip(transaction, tripId);
   if (!trip || !isTripParticipant(trip, userId)) throw createTripNotFoundError(tripId);
   return trip;
+}
+
+export async function getOwnTripDetails(
+  executor: Executor,
+  userId: string,
+  tripId: string,
+): Promise<TripDetails> {
+  const details = await findTripDetails(executor, tripId);
+  if (!details || !isTripParticipant(details.trip, userId)) throw createTripNotFoundError(tripId);
+  return details;
 }
 
 export function assertTransition(trip: TripRow, status: TripStatus, actor: Role): void {

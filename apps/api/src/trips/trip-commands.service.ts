@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { Database, type TripRow } from '@tipahiya/database';
+import { Database, type Executor, type TripRow } from '@tipahiya/database';
 import type { CompleteTripRequest, SendTripMessageRequest, Trip } from '@tipahiya/shared';
 import { Clock } from '../common/clock.ts';
 import { HailPublisher } from '../hails/hail.publisher.ts';
-import { expireTripHails } from '../hails/hails.repository.ts';
-import { getParticipantRole, lockOwnTrip } from './trip-assertions.ts';
+import { expireTripHails, type ExpiredHail } from '../hails/hails.repository.ts';
+import { getOwnTripDetails, getParticipantRole, lockOwnTrip } from './trip-assertions.ts';
 import {
   planArrival,
   planCancellation,
@@ -13,10 +13,18 @@ import {
   planStart,
   type TripChanges,
 } from './trip-changes.ts';
-import { getTripDetails } from './trip-details.repository.ts';
+import type { TripDetails } from './trip-details.repository.ts';
 import { mapTrip } from './trip.mapper.ts';
 import { TripPublisher } from './trip.publisher.ts';
-import { updateTrip } from './trips.repository.ts';
+import { updateTripIfUnchanged } from './trips.repository.ts';
+
+type PlanChanges = (trip: TripRow, now: Date) => TripChanges;
+
+interface CommandOutcome {
+  details: TripDetails;
+  changes: TripChanges;
+  expiredHails: ExpiredHail[];
+}
 
 @Injectable()
 export class TripCommandsService {
@@ -28,7 +36,7 @@ export class TripCommandsService {
   ) {}
 
   cancelTrip(userId: string, tripId: string): Promise<Trip> {
-    return this.runCommand(userId, tripId, (trip) =>
+    return this.runLockedCommand(userId, tripId, (trip) =>
       planCancellation(trip, getParticipantRole(trip, userId)),
     );
   }
@@ -46,31 +54,51 @@ export class TripCommandsService {
   }
 
   sendMessage(userId: string, tripId: string, request: SendTripMessageRequest): Promise<Trip> {
-    return this.runCommand(userId, tripId, (trip) =>
+    return this.runLockedCommand(userId, tripId, (trip) =>
       planMessage(trip, getParticipantRole(trip, userId), request),
     );
   }
 
-  /** Applies the result of `planChanges` under the trip's row lock, then publishes it. */
-  private async runCommand(
+  /** Needs no transaction, which halves the round trips. For commands that change a trip at most once. */
+  private async runCommand(userId: string, tripId: string, planChanges: PlanChanges): Promise<Trip> {
+    return this.publishOutcome(
+      userId,
+      await this.applyCommand(this.database.executor, userId, tripId, planChanges),
+    );
+  }
+
+  /** Under the trip's row lock, a search's hails expire with it, and parallel messages queue instead of retrying. */
+  private async runLockedCommand(userId: string, tripId: string, planChanges: PlanChanges): Promise<Trip> {
+    const outcome = await this.database.runTransaction(async (transaction) => {
+      await lockOwnTrip(transaction, userId, tripId);
+      return this.applyCommand(transaction, userId, tripId, planChanges);
+    });
+    return this.publishOutcome(userId, outcome);
+  }
+
+  /** Plans again when another command has changed the trip between the read and the write. */
+  private async applyCommand(
+    executor: Executor,
     userId: string,
     tripId: string,
-    planChanges: (trip: TripRow, now: Date) => TripChanges,
-  ): Promise<Trip> {
-    const now = this.clock.getCurrentTime();
-    const { changes, expiredHails, details } = await this.database.runTransaction(async (transaction) => {
-      const trip = await lockOwnTrip(transaction, userId, tripId);
-      const changes = planChanges(trip, now);
-      if (changes) await updateTrip(transaction, tripId, changes);
+    planChanges: PlanChanges,
+  ): Promise<CommandOutcome> {
+    const details = await getOwnTripDetails(executor, userId, tripId);
+    const changes = planChanges(details.trip, this.clock.getCurrentTime());
+    if (!changes) return { details, changes, expiredHails: [] };
 
-      const isSearchCancelled = trip.status === 'searching' && changes?.status === 'cancelled';
-      const expiredHails = isSearchCancelled ? await expireTripHails(transaction, tripId) : [];
-      return { changes, expiredHails, details: await getTripDetails(transaction, tripId) };
-    });
+    const trip = await updateTripIfUnchanged(executor, details.trip, changes);
+    if (!trip) return this.applyCommand(executor, userId, tripId, planChanges);
 
+    const isSearchCancelled = details.trip.status === 'searching' && trip.status === 'cancelled';
+    const expiredHails = isSearchCancelled ? await expireTripHails(executor, tripId) : [];
+    return { details: { ...details, trip }, changes, expiredHails };
+  }
+
+  private publishOutcome(userId: string, { details, changes, expiredHails }: CommandOutcome): Trip {
     if (changes?.status) this.tripPublisher.publishStatusChange(details);
     else if (changes) this.tripPublisher.publishUpdate(details);
     this.hailPublisher.publishExpiredHails(expiredHails, 'cancelled');
-    return mapTrip(details, userId, now);
+    return mapTrip(details, userId, this.clock.getCurrentTime());
   }
 }

@@ -3,8 +3,8 @@ import { Database } from '@tipahiya/database';
 import { HISTORY_PAGE_SIZE, type ActiveTripResponse, type Trip, type TripPage } from '@tipahiya/shared';
 import { Clock } from '../common/clock.ts';
 import type { Session } from '../sessions/sessions.repository.ts';
-import { createTripNotFoundError, isTripParticipant } from './trip-assertions.ts';
-import { findTripDetails, listCompletedTripDetails, type TripDetails } from './trip-details.repository.ts';
+import { getOwnTripDetails } from './trip-assertions.ts';
+import { listCompletedTripDetails } from './trip-details.repository.ts';
 import { mapTrip, mapTripListItem } from './trip.mapper.ts';
 import { findActiveTrip } from './trips.repository.ts';
 
@@ -16,7 +16,8 @@ export class TripQueriesService {
   ) {}
 
   async getTrip(userId: string, tripId: string): Promise<Trip> {
-    return mapTrip(await this.getOwnTripDetails(userId, tripId), userId, this.clock.getCurrentTime());
+    const details = await getOwnTripDetails(this.database.executor, userId, tripId);
+    return mapTrip(details, userId, this.clock.getCurrentTime());
   }
 
   async getActiveTrip(userId: string): Promise<ActiveTripResponse> {
@@ -28,7 +29,9 @@ export class TripQueriesService {
   async listCompletedTrips({ userId, role }: Session, cursor: string | undefined): Promise<TripPage> {
     if (role === null) return { items: [], nextCursor: null };
 
-    const cursorDetails = cursor ? await this.getOwnTripDetails(userId, cursor) : undefined;
+    const cursorDetails = cursor
+      ? await getOwnTripDetails(this.database.executor, userId, cursor)
+      : undefined;
     // The extra row tells whether there is a next page.
     const query = { userId, role, cursorTrip: cursorDetails?.trip, limit: HISTORY_PAGE_SIZE + 1 };
     const rows = await listCompletedTripDetails(this.database.executor, query);
@@ -37,11 +40,5 @@ export class TripQueriesService {
     const items = rows.slice(0, HISTORY_PAGE_SIZE).map((details) => mapTripListItem(details, userId, now));
     const lastItem = items.at(-1);
     return { items, nextCursor: lastItem && rows.length > HISTORY_PAGE_SIZE ? lastItem.id : null };
-  }
-
-  private async getOwnTripDetails(userId: string, tripId: string): Promise<TripDetails> {
-    const details = await findTripDetails(this.database.executor, tripId);
-    if (!details || !isTripParticipant(details.trip, userId)) throw createTripNotFoundError(tripId);
-    return details;
   }
 }

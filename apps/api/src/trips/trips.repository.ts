@@ -6,7 +6,7 @@ import {
   type Executor,
   type TripRow,
 } from '@tipahiya/database';
-import { eq, or, sql } from 'drizzle-orm';
+import { and, eq, or, sql } from 'drizzle-orm';
 
 export const NEXT_TRIP_VERSION = sql`${trips.version} + 1`;
 
@@ -51,4 +51,18 @@ export async function updateTrip(
     .update(trips)
     .set({ ...changes, version: NEXT_TRIP_VERSION })
     .where(eq(trips.id, tripId));
+}
+
+/** Like updateTrip(), but needs no lock. Returns undefined when the stored trip has changed since `trip` was read. */
+export async function updateTripIfUnchanged(
+  executor: Executor,
+  trip: TripRow,
+  changes: Partial<TripRow>,
+): Promise<TripRow | undefined> {
+  const [updatedTrip] = await executor
+    .update(trips)
+    .set({ ...changes, version: NEXT_TRIP_VERSION })
+    .where(and(eq(trips.id, trip.id), eq(trips.version, trip.version)))
+    .returning();
+  return updatedTrip;
 }
