@@ -12,6 +12,7 @@ import {
   PICKUP,
   setUpRealServer,
   startTrip,
+  stopMonotonicClock,
   submitRating,
   waitUntilSynchronised,
 } from '../support';
@@ -31,7 +32,7 @@ test('Mode change updates the tip estimate', async () => {
 test('Search reaches a nearby driver', async () => {
   const { riderApp, driverApp } = await launchBothApps(server);
   // No time passes on the server or for the countdown, so the hail is that of the first search round.
-  jest.spyOn(performance, 'now').mockReturnValue(performance.now());
+  stopMonotonicClock();
 
   await riderApp.press('Search');
 

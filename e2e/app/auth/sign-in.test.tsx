@@ -1,11 +1,19 @@
 import { ApiClient } from '@tipahiya/api-client';
-import { createRider, getSignInCode, launchApp, setUpInMemoryServer, type TestApp } from '../support';
+import {
+  advanceMonotonicClock,
+  createRider,
+  getSignInCode,
+  launchApp,
+  setUpInMemoryServer,
+  stopMonotonicClock,
+  type TestApp,
+} from '../support';
 
 const PHONE = '+919876543210';
 
 const server = setUpInMemoryServer();
 
-afterEach(() => jest.restoreAllMocks());
+beforeEach(() => stopMonotonicClock());
 
 async function enterPhone(phone = '98765 43210') {
   const app = await launchApp(server);
@@ -117,7 +125,7 @@ describe('code screen', () => {
     for (let attemptCount = 0; attemptCount < 6; attemptCount += 1) await enterWrongCode(app);
 
     expect(app.screen.getByText('This number is locked after too many wrong codes.')).toBeOnTheScreen();
-    expect(app.screen.getByText(/new code in (10:00|9:\d\d)/)).toBeOnTheScreen();
+    expect(app.screen.getByText(/new code in 10:00/)).toBeOnTheScreen();
     expect(app.screen.getByLabelText('Sign-in code')).toBeDisabled();
   });
 
@@ -126,8 +134,7 @@ describe('code screen', () => {
     expect(app.screen.queryByText('Send a new code')).not.toBeOnTheScreen();
 
     await server.advanceTime(30_000);
-    const expiryTimeMs = performance.now() + 30_000;
-    jest.replaceProperty(globalThis, 'performance', { ...performance, now: () => expiryTimeMs });
+    advanceMonotonicClock(30_000);
     await app.press('Send a new code');
 
     expect(await app.screen.findByText('We sent a new code.')).toBeOnTheScreen();

@@ -1,4 +1,5 @@
-import { HOUR_MS } from '@tipahiya/shared';
+import { waitFor } from '@testing-library/react-native';
+import { HOUR_MS, MINUTE_MS } from '@tipahiya/shared';
 import {
   createCompletedTrip,
   createOnlineDriver,
@@ -9,6 +10,8 @@ import {
   launchAtPaymentSummary,
   PICKUP,
   setUpInMemoryServer,
+  shiftWallClock,
+  submitRating,
 } from '../support';
 
 const server = setUpInMemoryServer();
@@ -46,6 +49,23 @@ describe('payment summary', () => {
 
     await app.waitUntilTextIsAbsent('Call driver');
   });
+
+  it.each([
+    { elapsedMinutes: 50, expectedButtonCount: 1 },
+    { elapsedMinutes: 60, expectedButtonCount: 0 },
+  ])('has $expectedButtonCount call buttons after $elapsedMinutes minutes offline', async (testCase) => {
+    const { app } = await launchAtPaymentSummary(server);
+    app.device.network.setConnected(false);
+
+    app.device.appState.setForeground(false);
+    shiftWallClock(testCase.elapsedMinutes * MINUTE_MS);
+    app.device.appState.setForeground(true);
+
+    await waitFor(() => {
+      expect(app.services.queryClient.isFetching()).toBe(0);
+      expect(app.screen.queryAllByText('Call driver').length).toBe(testCase.expectedButtonCount);
+    });
+  });
 });
 
 describe('rating', () => {
@@ -54,9 +74,7 @@ describe('rating', () => {
     await app.press('Rate trip');
 
     await app.enterText('Comment (optional)', 'Careful driver');
-    await app.press('Driver: 4 of 5 stars');
-    await app.press('App: 5 of 5 stars');
-    await app.press('Submit');
+    await submitRating(app, { driverStars: 4, appStars: 5 });
 
     await app.screen.findByText('Thank you for rating');
     expect((await rider.getTrip(trip.id)).rating).toMatchObject({
@@ -71,9 +89,7 @@ describe('rating', () => {
     await app.press('Rate trip');
 
     await app.enterText('Comment (optional)', '🛺'.repeat(301));
-    await app.press('Driver: 1 of 5 stars');
-    await app.press('App: 1 of 5 stars');
-    await app.press('Submit');
+    await submitRating(app, { driverStars: 1, appStars: 1 });
 
     expect(await app.screen.findByText('Use at most 300 characters.')).toBeOnTheScreen();
     expect(app.screen.getByText('301/300')).toBeOnTheScreen();
@@ -88,9 +104,7 @@ describe('rating', () => {
 
     await app.press('Rate trip');
     await app.enterText('Comment (optional)', 'Smooth ride');
-    await app.press('Driver: 3 of 5 stars');
-    await app.press('App: 4 of 5 stars');
-    await app.press('Submit');
+    await submitRating(app, { driverStars: 3, appStars: 4 });
 
     expect(await app.screen.findByLabelText('Rated 3 out of 5')).toBeOnTheScreen();
     expect(app.screen.queryByText('Rate trip')).not.toBeOnTheScreen();

@@ -1,6 +1,9 @@
+import { fireEvent } from '@testing-library/react-native';
 import { SEARCH_TIMEOUT_MS } from '@tipahiya/shared';
+import { randomUUID } from 'node:crypto';
 import {
   createOnlineDriver,
+  createSearchingTrip,
   DROP,
   launchAtAcceptedTrip,
   launchAtModePicker,
@@ -90,6 +93,23 @@ it('reuses the trip id when the rider retries a search that got no reply', async
   expect((await rider.getActiveTrip()).trip?.id).toBe(createUuid.mock.results[0].value);
 });
 
+it('starts a new search when the one whose reply was lost has ended meanwhile', async () => {
+  const { app, rider } = await launchAtModePicker(server);
+  const tripId = randomUUID();
+  jest.spyOn(app.services.dependencies, 'createUuid').mockReturnValueOnce(tripId);
+  app.proxy.failNextRequest(CREATE_TRIP_PATTERN, 'drop_request');
+  await app.press('Search');
+  await app.screen.findByText(/^Could not connect/);
+  app.device.network.setConnected(false);
+  await createSearchingTrip(rider, { id: tripId });
+  await server.advanceTime(SEARCH_TIMEOUT_MS);
+  app.device.network.setConnected(true);
+
+  await app.press('Search');
+
+  expect(await app.screen.findByText('Finding a driver')).toBeOnTheScreen();
+});
+
 it('shows the search whose reply and event were both lost', async () => {
   const { app } = await launchAtModePicker(server);
   app.services.dependencies.realtimeClient.disconnect();
@@ -102,9 +122,11 @@ it('shows the search whose reply and event were both lost', async () => {
 
 it('shows a rate that has just changed instead of searching', async () => {
   const { app, rider } = await launchAtModePicker(server);
-  await server.setTipRate('auto', '3.50');
+  const searchButton = await app.screen.findByRole('button', { name: 'Search' });
 
-  await app.press('Search');
+  // The request is still on its way, so that no poll can report the new rate first.
+  fireEvent.press(searchButton);
+  await server.setTipRate('auto', '3.50');
 
   await app.screen.findByText(/^The tip rate has changed/);
   expect(app.screen.getByText('₹3.50/km')).toBeOnTheScreen();

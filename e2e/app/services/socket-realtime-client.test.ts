@@ -1,7 +1,8 @@
 import { waitFor } from '@testing-library/react-native';
 import type { RealtimeClient, RealtimeStatus } from '@/lib/realtime-client';
 import { createOnlineDriver, createRider, PICKUP, setUpRealServer } from '../support';
-import { LoopbackProxy } from '../support/loopback-proxy';
+import type { LoopbackProxy } from '../support/loopback-proxy';
+import { installApp } from '../support/test-app';
 
 const server = setUpRealServer();
 
@@ -10,16 +11,13 @@ let client: RealtimeClient;
 let statuses: RealtimeStatus[];
 
 beforeEach(async () => {
-  proxy = await LoopbackProxy.start(server.url);
+  proxy = (await installApp(server)).proxy;
   client = server.createRealtimeClient(proxy);
   statuses = [];
   client.onStatusChange((status) => statuses.push(status));
 });
 
-afterEach(async () => {
-  client.disconnect();
-  await proxy.stop();
-});
+afterEach(() => client.disconnect());
 
 function waitForStatus(status: RealtimeStatus) {
   return waitFor(() => expect(statuses.at(-1)).toBe(status));

@@ -1,8 +1,8 @@
-import { cleanup, render, screen, within } from '@testing-library/react-native';
+import { render, screen, within } from '@testing-library/react-native';
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 
-// Testing Library sends events only to the tree that was rendered last, so all apps of a test share one.
+// Testing Library sends events only to the tree that was rendered last, so all apps of a test file share one.
 const mountedApps = new Map<string, ReactNode>();
 
 function createRoot() {
@@ -17,17 +17,18 @@ function createRoot() {
   );
 }
 
+beforeAll(() => {
+  render(createRoot());
+});
+
 /** Adds `element` to the tree, and returns queries that are limited to it. */
 export function mountApp(appId: string, element: ReactNode) {
-  const isFirstApp = mountedApps.size === 0;
   mountedApps.set(appId, element);
-  if (isFirstApp) render(createRoot());
-  else screen.rerender(createRoot());
+  screen.rerender(createRoot());
   return within(screen.getByTestId(appId));
 }
 
 export function unmountApp(appId: string) {
   mountedApps.delete(appId);
-  if (mountedApps.size === 0) cleanup();
-  else screen.rerender(createRoot());
+  screen.rerender(createRoot());
 }

@@ -3,6 +3,7 @@ export * from './addresses';
 export * from './android-back';
 export * from './driver-steps';
 export * from './launch-app';
+export * from './phone-clocks';
 export * from './rider-steps';
 export * from './servers/in-memory-server';
 export * from './servers/real-server';

@@ -38,3 +38,9 @@ export async function signIn(server: TestServer, app: TestApp, phone: string) {
   await app.enterText('Sign-in code', await getSignInCode(server, phone));
   await app.waitUntilTextIsAbsent('Enter the code');
 }
+
+export async function requestSignOut(app: TestApp) {
+  await app.openDrawerItem('Profile');
+  await app.press('Sign out');
+  await app.press('Yes, sign out');
+}

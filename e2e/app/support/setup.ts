@@ -9,11 +9,6 @@ beforeEach(() => {
   Object.assign(globalThis, { IS_REACT_ACT_ENVIRONMENT: false });
 });
 
-// The preset's mock would record each of React's many calls. This also undoes a test's own mock.
-beforeEach(() => {
-  performance.now = Date.now;
-});
-
 // react-native-drawer-layout triggers this warning on import, in every test file.
 const printWarning = console.warn;
 console.warn = (...parameters) => {

@@ -1,5 +1,5 @@
 import { useMutation } from '@tanstack/react-query';
-import { calculateDistanceKm, type CreateTripRequest, type Trip } from '@tipahiya/shared';
+import { calculateDistanceKm, isActiveStatus, type CreateTripRequest, type Trip } from '@tipahiya/shared';
 import { useSessionServices } from '@/hooks/use-services';
 import { hasErrorCode } from '@/lib/request-errors';
 import { TIP_RATES_QUERY_KEY } from './pricing';
@@ -23,8 +23,14 @@ function isSameSearch(first: SearchRequest, second: SearchRequest): boolean {
 
 export function useTripSearch(request: SearchRequest): TripSearch {
   const { http, queryClient, currentTrip, dependencies } = useSessionServices();
+  const createTrip = async (body: CreateTripRequest): Promise<Trip> =>
+    (await http.post<Trip>('/trips', body)).data;
   const { mutate, isPending, error, variables } = useMutation({
-    mutationFn: async (body: CreateTripRequest) => (await http.post<Trip>('/trips', body)).data,
+    mutationFn: async (body: CreateTripRequest) => {
+      const trip = await createTrip(body);
+      // An ended trip is that of an earlier attempt whose reply was lost.
+      return isActiveStatus(trip.status) ? trip : createTrip({ ...body, id: dependencies.createUuid() });
+    },
     onSuccess: currentTrip.applyNewTrip,
     onError: async (requestError) => {
       // The mutation stays pending during this refetch, so the error appears together with the new rate.

@@ -7,23 +7,32 @@ export function startServerSync(core: CoreServices, token: string, onRevoked: ()
   const { queryClient, connectivityStore } = core;
   const { realtimeClient, appState } = core.dependencies;
 
-  function resynchronise(): void {
+  async function refetchQueries(): Promise<void> {
+    // Invalidation restarts a refetch but not a first fetch, whose reply may predate a missed event.
+    await queryClient.cancelQueries({
+      type: 'active',
+      predicate: (query) => query.state.data === undefined,
+    });
+    await queryClient.invalidateQueries();
+  }
+
+  function resynchroniseState(): void {
     if (!realtimeClient.isConnected()) realtimeClient.connect(token);
-    void queryClient.invalidateQueries();
+    void refetchQueries();
   }
 
   const unsubscribe = combineUnsubscribes(
     realtimeClient.onStatusChange((status) => {
-      if (status === 'connected') void queryClient.invalidateQueries();
+      if (status === 'connected') void refetchQueries();
       if (status === 'unauthenticated') onRevoked();
     }),
     appState.subscribe((isForeground) => {
-      if (isForeground) resynchronise();
+      if (isForeground) resynchroniseState();
     }),
     connectivityStore.subscribe((state, previousState) => {
       // A socket of a lost network counts as connected until its heartbeat times out, and drops pings meanwhile.
       if (previousState.hasNetwork && !state.hasNetwork) realtimeClient.connect(token);
-      if (selectIsOffline(previousState) && !selectIsOffline(state)) resynchronise();
+      if (selectIsOffline(previousState) && !selectIsOffline(state)) resynchroniseState();
     }),
   );
   realtimeClient.connect(token);

@@ -1,4 +1,4 @@
-import { isActiveStatus, type User } from '@tipahiya/shared';
+import { ApiError, type User } from '@tipahiya/shared';
 import { clearUserStorage } from '@/lib/user-storage';
 import { createSessionStore } from '@/stores/session-store';
 import type { CoreServices } from './core-services';
@@ -63,6 +63,10 @@ export class SessionManager {
 
   /** Ends the session at the user's request. If `revokeOnServer` fails, the session goes on. */
   async signOut(revokeOnServer: () => Promise<unknown>): Promise<void> {
+    // The server allows this during a trip that it has timed out, whose Complete would then be lost.
+    if (this.hasUnfinishedDriverTrip()) {
+      throw new ApiError('ACTIVE_TRIP_EXISTS', 'cannot end the session: the driver has an unfinished trip');
+    }
     // The socket can report the revocation before the reply arrives.
     this.isSigningOut = true;
     try {
@@ -80,7 +84,7 @@ export class SessionManager {
     return this.enqueueTransition(async () => {
       if (this.token === null) return;
       // The track and the unsent commands of a trip exist only here, so they wait for the driver's next sign-in.
-      const shouldKeepUserStorage = wasRevoked && this.isDriverOnTrip();
+      const shouldKeepUserStorage = wasRevoked && this.hasUnfinishedDriverTrip();
 
       this.deactivateSession('session_ended');
       this.store.setState({ status: 'signed_out', wasRevoked }, true);
@@ -119,9 +123,10 @@ export class SessionManager {
     this.core.queryClient.clear();
   }
 
-  private isDriverOnTrip(): boolean {
+  private hasUnfinishedDriverTrip(): boolean {
     const session = this.getRoleSession();
-    const trip = session?.role === 'driver' ? session.services.currentTrip.getTrip() : null;
-    return trip !== null && isActiveStatus(trip.status);
+    if (session?.role !== 'driver') return false;
+    const { driverTrip } = session.roleServices;
+    return driverTrip.isOnTrip() || driverTrip.hasUnsentCommands();
   }
 }

@@ -1,0 +1,42 @@
+import { HOUR_MS, MINUTE_MS } from '@tipahiya/shared';
+import {
+  completeTrip,
+  createTrack,
+  launchTripInProgress,
+  requestSignOut,
+  setUpRealServer,
+  signIn,
+  waitForTripStatus,
+} from '../support';
+
+const server = setUpRealServer();
+
+/** The server no longer counts the driver as being on a trip, but would still record its Complete. */
+async function launchTimedOutTrip() {
+  const context = await launchTripInProgress(server);
+  await server.advanceTime(HOUR_MS);
+  await server.advanceTime(MINUTE_MS);
+  await context.app.screen.findByText('Tipahiya cancelled the trip');
+  return context;
+}
+
+it('sends the Complete of a timed-out trip at the next sign-in after a revocation', async () => {
+  const { app, rider, driver, trip } = await launchTimedOutTrip();
+  app.device.network.setConnected(false);
+  await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
+  await completeTrip(app, '120');
+  await server.runSql('DELETE FROM sessions WHERE user_id = $1', [driver.user.id]);
+  app.device.network.setConnected(true);
+
+  await signIn(server, app, driver.user.phone);
+
+  expect(await waitForTripStatus(rider, trip.id, 'completed')).toMatchObject({ fare: '120.00', tip: '16' });
+});
+
+it('refuses a sign-out that would delete the track of a timed-out trip', async () => {
+  const { app } = await launchTimedOutTrip();
+
+  await requestSignOut(app);
+
+  expect(await app.screen.findByText('You are on a trip. Finish it first.')).toBeOnTheScreen();
+});
