@@ -4,6 +4,7 @@ import {
   createOnlineDriver,
   launchApp,
   launchOnlineDriver,
+  requestSignOut,
   setUpInMemoryServer,
   type TestApp,
 } from '../support';
@@ -121,9 +122,7 @@ it('leaves no service and no scheduled alert after signing out', async () => {
   const { app } = await launchOnlineDriver(server);
   expect(app.device.notifications.scheduled.size).toBe(1);
 
-  await app.openDrawerItem('Profile');
-  await app.press('Sign out');
-  await app.press('Yes, sign out');
+  await requestSignOut(app);
 
   await waitFor(() => expect(app.device.backgroundLocation.serviceNotification).toBeNull());
   expect(app.device.notifications.scheduled.size).toBe(0);

@@ -1,4 +1,4 @@
-import { createHail, DriverSession } from '../../test/driver-session';
+import { createHail, DriverSession } from '../../test/sessions';
 
 it('repeats a first fetch that began before the socket connected', async () => {
   const session = new DriverSession();

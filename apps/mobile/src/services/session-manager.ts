@@ -125,8 +125,6 @@ export class SessionManager {
 
   private hasUnfinishedDriverTrip(): boolean {
     const session = this.getRoleSession();
-    if (session?.role !== 'driver') return false;
-    const { driverTrip } = session.roleServices;
-    return driverTrip.isOnTrip() || driverTrip.hasUnsentCommands();
+    return session?.role === 'driver' && session.roleServices.driverTrip.hasUnfinishedTrip();
   }
 }

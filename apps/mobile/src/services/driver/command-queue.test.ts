@@ -1,6 +1,6 @@
 import { ApiError } from '@tipahiya/shared';
 import { NetworkError } from '@/lib/request-errors';
-import { advanceTime, createTrip, DriverSession } from '../../../test/driver-session';
+import { advanceTime, createTrip, DriverSession } from '../../../test/sessions';
 
 const COMPLETED_TRIP = createTrip({ status: 'completed', version: 5 });
 
@@ -32,7 +32,7 @@ it('retries after a stored ping while the timers are paused', async () => {
 
   await session.deliverFixes({ count: 3 });
 
-  expect(session.services.driverTrip.hasUnsentCommands()).toBe(false);
+  expect(session.services.driverTrip.hasUnfinishedTrip()).toBe(false);
 });
 
 it('drops a refused command and keeps the reason', async () => {

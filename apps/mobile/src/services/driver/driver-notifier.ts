@@ -2,8 +2,8 @@ import type { LocalNotification, NotificationChannel } from '@/device/notificati
 import { getLanguage } from '@/i18n/languages';
 import type { Unsubscribe } from '@/lib/unsubscribe';
 import type { CoreServices } from '@/services/core-services';
+import { createSerialRunner, type SerialRunner } from '@/services/serial-runner';
 import type { DriverPreferencesStore } from '@/stores/driver-preferences-store';
-import { createSerialRunner, type SerialRunner } from './serial-runner';
 
 const TOPICS = ['hails', 'trip', 'status'] as const;
 /** Each topic has one channel, and at most one notification at a time. */

@@ -39,8 +39,9 @@ export class DriverTripService {
     return trip !== null && isActiveStatus(trip.status);
   }
 
-  hasUnsentCommands(): boolean {
-    return this.progressStore.getState().commands.length > 0;
+  /** True during a trip, and after it until the server has answered each of its commands. */
+  hasUnfinishedTrip(): boolean {
+    return this.isOnTrip() || this.progressStore.getState().commands.length > 0;
   }
 
   /** Does nothing unless the trip is in progress. */
@@ -110,6 +111,6 @@ export class DriverTripService {
 
     // The track outlives an unsent Complete, because a refusal can return the driver to the trip.
     const hasEnded = progress?.status === 'completed' || progress?.status === 'dismissed';
-    if (hasEnded && !this.isOnTrip() && !this.hasUnsentCommands()) this.trackRecorder.clearTrack();
+    if (hasEnded && !this.hasUnfinishedTrip()) this.trackRecorder.clearTrack();
   };
 }

@@ -1,6 +1,6 @@
 import { HOUR_MS, MINUTE_MS } from '@tipahiya/shared';
 import { NetworkError } from '@/lib/request-errors';
-import { advanceTime, createTrip, DriverSession } from '../../../test/driver-session';
+import { advanceTime, createTrip, DriverSession } from '../../../test/sessions';
 
 const SUSPENDED_PROFILE = { verification: 'rejected', online: false };
 

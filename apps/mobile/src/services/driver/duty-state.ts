@@ -2,9 +2,9 @@ import type { DriverProfile } from '@tipahiya/shared';
 import type { StoreApi } from 'zustand';
 import { combineUnsubscribes, type Unsubscribe } from '@/lib/unsubscribe';
 import { applyDriverProfile, createDriverProfileQueryOptions } from '@/queries/driver-profile';
+import { observeQuery } from '@/services/observe-query';
 import type { SessionServices } from '@/services/session-services';
 import type { DriverTripService } from './driver-trip-service';
-import { observeQuery } from './observe-query';
 
 /** Whether the driver's location is to be reported. Null until the profile has been loaded. */
 export type DutyStore = StoreApi<boolean | null>;
@@ -21,7 +21,7 @@ export function startDutyTracking(
   function updateDuty(): void {
     const profile = queryClient.getQueryData<DriverProfile | null>(profileOptions.queryKey);
     // A driver whom the operator suspends is offline at once, but still has a trip to finish.
-    if (driverTrip.isOnTrip() || driverTrip.hasUnsentCommands()) dutyStore.setState(true);
+    if (driverTrip.hasUnfinishedTrip()) dutyStore.setState(true);
     else if (profile !== undefined) dutyStore.setState(profile?.online ?? false);
   }
 

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@tipahiya/shared';
-import { advanceTime, DriverSession } from '../../../test/driver-session';
+import { advanceTime, DriverSession } from '../../../test/sessions';
 
 function getHealth(session) {
   return session.services.foregroundService.healthStore.getState();

@@ -1,4 +1,4 @@
-import { createHail, DriverSession } from '../../../test/driver-session';
+import { advanceTime, createHail, createTrip, DriverSession } from '../../../test/sessions';
 
 const SECOND_HAIL = createHail({ id: 'hail-2', tripId: 'trip-2' });
 
@@ -79,4 +79,22 @@ it('does not sound again after a restart', async () => {
 
   expect(session.device.notifications.displayed.size).toBe(1);
   expect(countSounds(session)).toBe(1);
+});
+
+it('announces a hail that came during a timed-out trip once the driver closes that trip', async () => {
+  const session = await new DriverSession(createTrip({ status: 'in_progress' })).start();
+  const timeout = {
+    version: 5,
+    status: 'cancelled',
+    cancelledBy: 'system',
+    startedAt: '2026-01-01T10:00:00Z',
+  };
+  await session.emitEvent('trip_update', createTrip(timeout));
+  await session.emitEvent('hail', createHail({ tripId: 'trip-2' }));
+  expect(session.device.notifications.displayed.has('driver-hails')).toBe(false);
+
+  session.services.driverTrip.dismissTrip('trip-1');
+  await advanceTime();
+
+  expect(session.device.notifications.displayed.has('driver-hails')).toBe(true);
 });

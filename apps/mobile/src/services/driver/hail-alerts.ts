@@ -1,7 +1,7 @@
 import type { Hail } from '@tipahiya/shared';
 import type { TFunction } from 'i18next';
 import { formatDistance } from '@/lib/format';
-import type { Unsubscribe } from '@/lib/unsubscribe';
+import { combineUnsubscribes, type Unsubscribe } from '@/lib/unsubscribe';
 import type { SessionServices } from '@/services/session-services';
 import { loadPersistedStore } from '@/stores/persisted-store';
 import type { DriverNotifier } from './driver-notifier';
@@ -75,5 +75,5 @@ export async function startHailAlerts(
 
   // Withdraws a notification that a killed process left behind.
   updateAlerts();
-  return hailStore.subscribe(updateAlerts);
+  return combineUnsubscribes(hailStore.subscribe(updateAlerts), driverTrip.store.subscribe(updateAlerts));
 }

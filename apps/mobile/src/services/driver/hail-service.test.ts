@@ -1,7 +1,7 @@
 import { ApiError, MINUTE_MS } from '@tipahiya/shared';
 import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
 import { NetworkError } from '@/lib/request-errors';
-import { advanceTime, createHail, createTrip, DriverSession } from '../../../test/driver-session';
+import { advanceTime, createHail, createTrip, DriverSession } from '../../../test/sessions';
 
 async function startHailedSession() {
   const session = await new DriverSession().start();

@@ -3,8 +3,8 @@ import { createStore } from 'zustand';
 import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
 import { hasErrorCode } from '@/lib/request-errors';
 import { combineUnsubscribes, type Unsubscribe } from '@/lib/unsubscribe';
+import { observeQuery } from '@/services/observe-query';
 import type { SessionServices } from '@/services/session-services';
-import { observeQuery } from './observe-query';
 
 const QUERY_KEY = ['hails'];
 const NOTICE_DURATION_MS = 6 * SECOND_MS;

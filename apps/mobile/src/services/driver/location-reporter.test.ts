@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@tipahiya/shared';
-import { createHail, createTrip, DriverSession } from '../../../test/driver-session';
+import { advanceTime, createHail, createTrip, DriverSession, resolveAfter } from '../../../test/sessions';
 
 it.each([
   { state: 'idle', trip: null, intervalMs: 5000, expectedCount: 40 },
@@ -96,4 +96,35 @@ it('sends coordinates with six decimals and nothing else', async () => {
   ]);
 
   expect(session.device.realtimeClient.sendPing).toHaveBeenCalledWith({ lat: 12.935212, lng: 77.624599 });
+});
+
+describe('with a ping that waits for its timeout', () => {
+  async function startStalledPing() {
+    const session = await new DriverSession().start();
+    session.device.realtimeClient.sendPing.mockImplementation(() => resolveAfter(5000, false));
+    const [reportWatchedFix] = session.device.location.watchFixes.mock.lastCall;
+    reportWatchedFix({ lat: 12.9, lng: 77.6, timestampMs: Date.now() });
+    return session;
+  }
+
+  it('keeps the location task running, without which Android would never fire the timeout', async () => {
+    const session = await startStalledPing();
+    const finishTask = jest.fn();
+
+    void session.deliverFixes({ count: 1 }).then(finishTask);
+    await advanceTime(4999);
+    expect(finishTask).not.toHaveBeenCalled();
+
+    await advanceTime(1);
+    expect(finishTask).toHaveBeenCalled();
+  });
+
+  it('sends no position over HTTP after a sign-out', async () => {
+    const session = await startStalledPing();
+
+    await session.signOut();
+    await advanceTime(5000);
+
+    expect(session.http.post).not.toHaveBeenCalled();
+  });
 });

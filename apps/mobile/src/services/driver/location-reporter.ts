@@ -43,7 +43,7 @@ function roundFix({ timestampMs, lat, lng, accuracyM }: GpsFix): GpsFix {
 export class LocationReporter {
   readonly positionStore = createStore<Coordinates | null>(() => null);
   private lastPingTimeMs = -Infinity;
-  private isPingInFlight = false;
+  private pendingPing: Promise<boolean> | null = null;
 
   constructor(private readonly options: LocationReporterOptions) {}
 
@@ -65,17 +65,27 @@ export class LocationReporter {
   }
 
   private async sendPingIfDue({ timestampMs, lat, lng }: GpsFix): Promise<void> {
-    if (!this.options.dutyStore.getState() || this.isPingInFlight) return;
+    if (!this.options.dutyStore.getState()) return;
+    if (this.pendingPing) {
+      // The timeout of a ping that began before the screen went off fires only while a task runs.
+      await this.pendingPing;
+      return;
+    }
     const wasClockSetBack = timestampMs < this.lastPingTimeMs - IDLE_PING_INTERVAL_MS;
     const dueTimeMs = wasClockSetBack ? timestampMs : this.lastPingTimeMs + this.getPingIntervalMs();
     if (timestampMs < dueTimeMs - EARLY_FIX_TOLERANCE_MS) return;
 
     this.lastPingTimeMs = Math.max(timestampMs, dueTimeMs);
-    this.isPingInFlight = true;
-    const { realtimeClient } = this.options.services.dependencies;
-    const isStored = (await realtimeClient.sendPing({ lat, lng })) || (await this.sendHttpPing({ lat, lng }));
-    this.isPingInFlight = false;
-    if (isStored) await this.options.onPingStored();
+    this.pendingPing = this.sendPing({ lat, lng }).finally(() => (this.pendingPing = null));
+    if (await this.pendingPing) await this.options.onPingStored();
+  }
+
+  /** Resolves to whether the server stored `position`. */
+  private async sendPing(position: Coordinates): Promise<boolean> {
+    const { services, dutyStore } = this.options;
+    if (await services.dependencies.realtimeClient.sendPing(position)) return true;
+    // The driver may have gone offline or signed out during the wait.
+    return dutyStore.getState() === true && this.sendHttpPing(position);
   }
 
   /** Applies what the socket would have delivered. A failed ping is not retried: the next fix replaces it. */

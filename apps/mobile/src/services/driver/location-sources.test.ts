@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@tipahiya/shared';
-import { advanceTime, DriverSession, PICKUP } from '../../../test/driver-session';
+import { advanceTime, DriverSession, PICKUP } from '../../../test/sessions';
 
 it('starts the service only once the app is in the foreground', async () => {
   const session = new DriverSession();

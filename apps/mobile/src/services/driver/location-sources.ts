@@ -1,11 +1,11 @@
 import { IDLE_PING_INTERVAL_MS } from '@tipahiya/shared';
 import type { Dependencies } from '@/dependencies';
 import { combineUnsubscribes, type Unsubscribe } from '@/lib/unsubscribe';
+import { createSerialRunner, type SerialRunner } from '@/services/serial-runner';
 import type { DeviceAccess } from './device-access';
 import type { DutyStore } from './duty-state';
 import type { ForegroundService } from './foreground-service';
 import type { LocationReporter } from './location-reporter';
-import { createSerialRunner, type SerialRunner } from './serial-runner';
 
 interface LocationSourcesOptions {
   dependencies: Dependencies;

@@ -1,6 +1,6 @@
 import { MINUTE_MS } from '@tipahiya/shared';
 import { NetworkError } from '@/lib/request-errors';
-import { DriverSession } from '../../../test/driver-session';
+import { DriverSession } from '../../../test/sessions';
 
 function listScheduledAlerts(session) {
   return [...session.device.notifications.scheduled.values()];

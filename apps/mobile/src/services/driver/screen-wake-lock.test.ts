@@ -1,4 +1,4 @@
-import { createTrip, DriverSession } from '../../../test/driver-session';
+import { createTrip, DriverSession } from '../../../test/sessions';
 
 it('keeps the screen awake from the start of a trip to its end', async () => {
   const session = await new DriverSession().start();

@@ -1,4 +1,4 @@
-import { createTrip, DriverSession } from '../../../test/driver-session';
+import { createTrip, DriverSession } from '../../../test/sessions';
 
 const RIDER_MESSAGE = { id: 'message-1', sender: 'rider', phrase: 'at_gate' };
 const DRIVER_MESSAGE = { id: 'message-2', sender: 'driver', phrase: 'on_my_way' };

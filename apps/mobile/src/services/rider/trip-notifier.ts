@@ -3,6 +3,7 @@ import type { StoreApi } from 'zustand';
 import { formatVehicleNo } from '@/components/ui';
 import type { KeyValueStorage } from '@/device/storage';
 import { combineUnsubscribes, type Unsubscribe } from '@/lib/unsubscribe';
+import { createSerialRunner, type SerialRunner } from '@/services/serial-runner';
 import type { SessionServices } from '@/services/session-services';
 import { loadPersistedStore } from '@/stores/persisted-store';
 import { findNotificationKind, isNewNotification, type TripNotification } from './notification-kinds';
@@ -31,20 +32,23 @@ function findLastDriverMessage(trip: Trip | null): TripMessage | undefined {
 
 /** Shows each step of a trip as a local notification, once, whether an event or a refetch reports it. */
 export class TripNotifier {
-  private wasLastNotificationShown = Promise.resolve(false);
+  private readonly runSerially: SerialRunner;
+  private wasLastNotificationAudible = false;
 
   constructor(
     private readonly services: SessionServices,
     private readonly store: StoreApi<NotifierState>,
-  ) {}
+  ) {
+    this.runSerially = createSerialRunner(services.dependencies.crashReporter.reportError);
+  }
 
   start(): Unsubscribe {
     const { currentTrip, dependencies } = this.services;
     return combineUnsubscribes(
       currentTrip.subscribe((trip, previousTrip) => this.handleTripChange(trip, previousTrip)),
-      dependencies.realtimeClient.on('notification', (event, acknowledge) => {
-        void this.handleEvent(event, acknowledge);
-      }),
+      dependencies.realtimeClient.on('notification', (event, acknowledge) =>
+        this.handleEvent(event, acknowledge),
+      ),
     );
   }
 
@@ -57,15 +61,16 @@ export class TripNotifier {
   }
 
   dismissNotification(): void {
-    const { notifications, crashReporter } = this.services.dependencies;
-    notifications.dismiss(NOTIFICATION_ID).catch(crashReporter.reportError);
+    void this.runSerially(() => this.services.dependencies.notifications.dismiss(NOTIFICATION_ID));
   }
 
-  /** The server sends an SMS for an unacknowledged event, so one that the rider cannot see is left so. */
-  private async handleEvent({ kind, payload }: NotificationEvent, acknowledge: () => void): Promise<void> {
+  /** The server sends an SMS for an unacknowledged event, so one that the rider would not notice is left so. */
+  private handleEvent({ kind, payload }: NotificationEvent, acknowledge: () => void): void {
     this.notifyOnce({ kind, tripId: payload.tripId }, payload.vehicleNo);
-    const { appState } = this.services.dependencies;
-    if (appState.isForeground() || (await this.wasLastNotificationShown)) acknowledge();
+    void this.runSerially(() => {
+      if (this.services.dependencies.appState.isForeground() || this.wasLastNotificationAudible)
+        acknowledge();
+    });
   }
 
   private handleTripChange(trip: Trip | null, previousTrip: Trip | null): void {
@@ -84,7 +89,7 @@ export class TripNotifier {
 
     this.store.setState({ lastNotification: notification });
     dependencies.haptics.play(kind === 'cancelled' || kind === 'no_driver' ? 'warning' : 'success');
-    this.wasLastNotificationShown = this.showNotification(
+    this.showNotification(
       i18n.t(`rider.notifications.kinds.${kind}.title`),
       i18n.t(`rider.notifications.kinds.${kind}.body`, { vehicleNo: formatVehicleNo(vehicleNo ?? '') }),
     );
@@ -93,22 +98,18 @@ export class TripNotifier {
   private notifyOfMessage({ phrase }: TripMessage): void {
     const { i18n, dependencies } = this.services;
     if (dependencies.appState.isForeground()) dependencies.haptics.play('selection');
-    else
-      void this.showNotification(i18n.t('rider.notifications.message'), i18n.t(`common.phrases.${phrase}`));
+    else this.showNotification(i18n.t('rider.notifications.message'), i18n.t(`common.phrases.${phrase}`));
   }
 
-  /** Resolves to whether the system displays the notification. Never rejects. */
-  private async showNotification(title: string, body: string): Promise<boolean> {
-    const { notifications, crashReporter } = this.services.dependencies;
-    try {
+  private showNotification(title: string, body: string): void {
+    const { notifications } = this.services.dependencies;
+    void this.runSerially(async () => {
+      this.wasLastNotificationAudible = false;
       await this.setChannel();
-      if ((await notifications.getPermission()) !== 'granted') return false;
+      if ((await notifications.getPermission()) !== 'granted') return;
       await notifications.show({ id: NOTIFICATION_ID, channelId: CHANNEL_ID, title, body });
-      return true;
-    } catch (error) {
-      crashReporter.reportError(error);
-      return false;
-    }
+      this.wasLastNotificationAudible = true;
+    });
   }
 
   private setChannel(): Promise<void> {

@@ -20,6 +20,36 @@ async function launchTimedOutTrip() {
   return context;
 }
 
+it('completes a trip that the server timed out, with the distance driven since', async () => {
+  const { app, rider, trip } = await launchTimedOutTrip();
+
+  await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
+  await completeTrip(app, '120');
+
+  expect(await waitForTripStatus(rider, trip.id, 'completed')).toMatchObject({ actualDistanceKm: 5.4 });
+});
+
+it('reports that a trip which the operator cancelled was not completed', async () => {
+  const { app } = await launchTripInProgress(server);
+  await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+
+  await completeTrip(app, '120');
+
+  await app.screen.findByText('Tipahiya cancelled the trip');
+  expect(await app.screen.findByText('"Complete" was not saved')).toBeOnTheScreen();
+});
+
+it('closes a trip that the system cancelled without a fare', async () => {
+  const { app } = await launchTripInProgress(server);
+  await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+  await server.advanceTime(MINUTE_MS);
+
+  await app.press('Close without a fare');
+  await app.press('Yes, close');
+
+  expect(await app.screen.findByText('Waiting for hails')).toBeOnTheScreen();
+});
+
 it('sends the Complete of a timed-out trip at the next sign-in after a revocation', async () => {
   const { app, rider, driver, trip } = await launchTimedOutTrip();
   app.device.network.setConnected(false);

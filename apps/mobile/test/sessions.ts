@@ -25,6 +25,10 @@ export function advanceTime(durationMs = 0) {
   return jest.advanceTimersByTimeAsync(durationMs);
 }
 
+export function resolveAfter(delayMs, result?) {
+  return new Promise((resolve) => setTimeout(() => resolve(result), delayMs));
+}
+
 function addListener(emitter, eventName, listener) {
   emitter.on(eventName, listener);
   return () => emitter.off(eventName, listener);
@@ -40,6 +44,7 @@ function createNotifications() {
     scheduled,
     getPermission: mockAsync('granted'),
     setChannel: mockAsync(),
+    isChannelMuted: mockAsync(false),
     show: jest.fn(async (notification) => displayed.set(notification.id, notification)),
     schedule: async ({ id, title }, delayMs) => scheduled.set(id, { title, dueAtMs: Date.now() + delayMs }),
     dismiss: async (id) => [displayed, scheduled].forEach((notifications) => notifications.delete(id)),
@@ -77,8 +82,9 @@ function createDependencies(events) {
   };
 }
 
-/** The services of an online driver, on fake timers, with a mock for each adapter and for the HTTP client. */
-export class DriverSession {
+/** One user's services, on fake timers, with a mock for each adapter and for the HTTP client. */
+abstract class TestSession {
+  protected abstract readonly role;
   readonly events = new EventEmitter();
   readonly device = createDependencies(this.events);
   readonly i18n = createI18n(['en']);
@@ -110,7 +116,7 @@ export class DriverSession {
       queryClient: createQueryClient(this.device.crashReporter),
       connectivityStore: createConnectivityStore(),
     };
-    const user = { id: 'driver-1', role: 'driver' };
+    const user = { id: 'user-1', role: this.role };
     this.roleSession = await startRoleSession(core, { token: 'token', user }, jest.fn());
     await advanceTime();
     return this;
@@ -122,6 +128,11 @@ export class DriverSession {
     await this.start();
   }
 
+  signOut() {
+    this.roleSession.stop('session_ended');
+    return advanceTime();
+  }
+
   emitEvent(eventName, payload) {
     this.events.emit(eventName, payload);
     return advanceTime();
@@ -131,6 +142,15 @@ export class DriverSession {
     this.device.appState.isForeground.mockReturnValue(isForeground);
     return this.emitEvent('app_state', isForeground);
   }
+}
+
+export class RiderSession extends TestSession {
+  protected readonly role = 'rider';
+}
+
+/** The driver is verified and online. */
+export class DriverSession extends TestSession {
+  protected readonly role = 'driver';
 
   disconnectSocket() {
     this.device.realtimeClient.isConnected.mockReturnValue(false);
