@@ -33,4 +33,16 @@ const mr: Locale = {
   },
 };
 
-export const DATE_LOCALES: Record<Language, Locale> = { en: enIN, hi, kn, mr, ta, te };
+/** The day periods of date-fns are formal words. Speakers of these languages write AM and PM. */
+function applyEnglishDayPeriods(locale: Locale): Locale {
+  return { ...locale, localize: { ...locale.localize, dayPeriod: enIN.localize.dayPeriod } };
+}
+
+export const DATE_LOCALES: Record<Language, Locale> = {
+  en: enIN,
+  hi: applyEnglishDayPeriods(hi),
+  kn: applyEnglishDayPeriods(kn),
+  mr,
+  ta: applyEnglishDayPeriods(ta),
+  te: applyEnglishDayPeriods(te),
+};

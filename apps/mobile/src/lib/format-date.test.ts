@@ -21,3 +21,9 @@ it("formats a timestamp in the phone's time zone", () => {
 
   expect(formatDate(timestamp, 'dateTime', 'en')).toBe('8 Jan 2027, 5:05 PM');
 });
+
+it.each(['hi', 'kn', 'mr', 'ta', 'te'])('writes an afternoon time with PM in %s', (language) => {
+  const timestamp = new Date(2027, 0, 8, 17, 5).toISOString();
+
+  expect(formatDate(timestamp, 'time', language)).toBe('5:05 PM');
+});
