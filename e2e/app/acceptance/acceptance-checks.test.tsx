@@ -7,8 +7,8 @@ import {
   DROP,
   getPointNorthOf,
   launchApp,
-  launchAtModePicker,
   launchDriverApp,
+  launchRiderAtModePicker,
   PICKUP,
   setUpRealServer,
   startTrip,
@@ -21,7 +21,7 @@ import { driveTrip, getPaymentRow, launchBothApps, searchAndAccept } from './ste
 const server = setUpRealServer();
 
 test('Mode change updates the tip estimate', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   expect(app.screen.getByRole('radio', { checked: true })).toHaveTextContent(/Auto.*Tip ≈ ₹12₹3\/km/);
 
   await app.press(/^AC cab/);
@@ -67,16 +67,19 @@ test('Only the first acceptance counts', async () => {
 
   acceptButtons.forEach((button) => fireEvent.press(button));
 
-  await riderApp.screen.findByText('Driver is on the way');
+  const refusedApp = await waitFor(() => {
+    const refusedApps = apps.filter((app) => app.screen.queryByText('Trip taken'));
+    expect(refusedApps.length).toBe(1);
+    return refusedApps[0];
+  });
   const { trip } = await rider.getActiveTrip();
-  const [assignedApp, refusedApp] = trip?.driverId === driver.user.id ? apps : apps.toReversed();
-  expect(await refusedApp.screen.findByText('Trip taken')).toBeOnTheScreen();
+  const assignedApp = apps[trip?.driverId === driver.user.id ? 0 : 1];
   expect(await assignedApp.screen.findByText('Go to the pickup')).toBeOnTheScreen();
   expect(refusedApp.screen.queryByText('Go to the pickup')).not.toBeOnTheScreen();
 });
 
 test('No driver found', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   await app.press('Search');
   await app.screen.findByText('Finding a driver');
 
@@ -111,7 +114,7 @@ test('Locked rate on active trips', async () => {
 });
 
 test('Favourite route reuse', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   await app.press('Save as favourite');
   await app.enterText('Name', 'Office');
   await app.press('Save');
@@ -162,7 +165,7 @@ test('Cancellation cut-off', async () => {
 });
 
 test('Offline search', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   app.device.network.setConnected(false);
   expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
 

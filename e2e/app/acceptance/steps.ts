@@ -2,8 +2,8 @@ import {
   completeTrip,
   createOnlineDriver,
   createTrack,
-  launchAtModePicker,
   launchDriverApp,
+  launchRiderAtModePicker,
   startTrip,
   type TestApp,
   type TestServer,
@@ -13,7 +13,7 @@ import {
 export async function launchBothApps(server: TestServer) {
   const driver = await createOnlineDriver(server);
   const driverApp = await launchDriverApp(server, driver);
-  const { app: riderApp, rider } = await launchAtModePicker(server);
+  const { app: riderApp, rider } = await launchRiderAtModePicker(server);
   return { riderApp, driverApp, rider, driver };
 }
 

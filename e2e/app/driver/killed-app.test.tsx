@@ -3,9 +3,9 @@ import {
   completeTrip,
   createSearchingTrip,
   createTrack,
-  launchAcceptedTrip,
+  launchDriverAtAcceptedTrip,
+  launchDriverAtTripInProgress,
   launchOnlineDriver,
-  launchTripInProgress,
   setUpRealServer,
   waitForTripStatus,
   waitUntilSynchronised,
@@ -34,7 +34,7 @@ function listNotificationTitles(app: TestApp) {
 }
 
 it('reopens at each step with no signal, and sends the steps when the signal returns', async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   app.device.network.setConnected(false);
 
   await app.restart();
@@ -55,7 +55,7 @@ it('reopens at each step with no signal, and sends the steps when the signal ret
 });
 
 it('keeps the track across kills and while no view is mounted', async () => {
-  const { app, rider, trip } = await launchTripInProgress(server);
+  const { app, rider, trip } = await launchDriverAtTripInProgress(server);
   const track = createTrack(5.4);
 
   await app.device.backgroundLocation.deliverFixes(track.slice(0, 40));
@@ -69,7 +69,7 @@ it('keeps the track across kills and while no view is mounted', async () => {
 });
 
 it('sends a Complete that a kill interrupted, with no view mounted', async () => {
-  const { app, rider, trip } = await launchTripInProgress(server);
+  const { app, rider, trip } = await launchDriverAtTripInProgress(server);
   app.proxy.failNextRequest(/complete$/, 'stall');
   await completeTrip(app, '120');
   await waitFor(() => expect(app.proxy.requestLines).toContain(`POST /trips/${trip.id}/complete`));
@@ -90,7 +90,7 @@ it('notifies of a hail from the reply to an HTTP ping', async () => {
 });
 
 it("notifies of the rider's cancellation from the reply to an HTTP ping", async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   await restartWithoutViewOrSocket(app);
   await rider.cancelTrip(trip.id);
 

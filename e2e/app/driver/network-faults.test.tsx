@@ -5,7 +5,7 @@ import {
   createSearchingTrip,
   createTrack,
   DROP,
-  launchAcceptedTrip,
+  launchDriverAtAcceptedTrip,
   launchOnlineDriver,
   setUpRealServer,
   startTrip,
@@ -21,7 +21,7 @@ async function listStatusNotifications() {
 }
 
 it('shows the amount at once with no signal, and the server later records the same', async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   app.device.network.setConnected(false);
 
   await startTrip(app);
@@ -35,7 +35,7 @@ it('shows the amount at once with no signal, and the server later records the sa
 });
 
 it.each(['drop_request', 'drop_reply'] as const)('applies each step once after a %s', async (fault) => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   for (const pattern of [/arrive$/, /start$/, /complete$/]) app.proxy.failNextRequest(pattern, fault);
 
   await startTrip(app);
@@ -47,7 +47,7 @@ it.each(['drop_request', 'drop_reply'] as const)('applies each step once after a
 });
 
 it('keeps the order of the steps behind a stalled request', async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   app.proxy.failNextRequest(/arrive$/, 'stall');
 
   await startTrip(app);
@@ -86,7 +86,7 @@ it('opens the trip when the reply to Accept is lost', async () => {
 });
 
 it('tells the driver why a step taken with no signal was refused', async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   app.device.network.setConnected(false);
   await app.press('Arrived');
   await rider.cancelTrip(trip.id);

@@ -1,8 +1,8 @@
 import {
   createAccount,
   createDriver,
-  launchAcceptedTrip,
   launchApp,
+  launchDriverAtAcceptedTrip,
   launchOnlineDriver,
   setUpInMemoryServer,
   type TestApp,
@@ -110,7 +110,7 @@ it('shows a rejected driver the reason, and lets them submit again', async () =>
 });
 
 it('locks the form during a trip', async () => {
-  const { app } = await launchAcceptedTrip(server);
+  const { app } = await launchDriverAtAcceptedTrip(server);
 
   await app.openDrawerItem('Driver profile');
 

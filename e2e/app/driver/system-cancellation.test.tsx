@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '@tipahiya/shared';
 import {
   completeTrip,
   createTrack,
-  launchTripInProgress,
+  launchDriverAtTripInProgress,
   requestSignOut,
   setUpRealServer,
   signIn,
@@ -13,7 +13,7 @@ const server = setUpRealServer();
 
 /** The server no longer counts the driver as being on a trip, but would still record its Complete. */
 async function launchTimedOutTrip() {
-  const context = await launchTripInProgress(server);
+  const context = await launchDriverAtTripInProgress(server);
   await server.advanceTime(HOUR_MS);
   await server.advanceTime(MINUTE_MS);
   await context.app.screen.findByText('Tipahiya cancelled the trip');
@@ -30,7 +30,7 @@ it('completes a trip that the server timed out, with the distance driven since',
 });
 
 it('reports that a trip which the operator cancelled was not completed', async () => {
-  const { app } = await launchTripInProgress(server);
+  const { app } = await launchDriverAtTripInProgress(server);
   await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
 
   await completeTrip(app, '120');
@@ -40,7 +40,7 @@ it('reports that a trip which the operator cancelled was not completed', async (
 });
 
 it('closes a trip that the system cancelled without a fare', async () => {
-  const { app } = await launchTripInProgress(server);
+  const { app } = await launchDriverAtTripInProgress(server);
   await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
   await server.advanceTime(MINUTE_MS);
 

@@ -5,8 +5,8 @@ import {
   createSearchingTrip,
   createTrack,
   DROP,
-  launchAcceptedTrip,
-  launchTripInProgress,
+  launchDriverAtAcceptedTrip,
+  launchDriverAtTripInProgress,
   PICKUP,
   pressAndroidBack,
   setUpInMemoryServer,
@@ -17,7 +17,7 @@ import {
 const server = setUpInMemoryServer();
 
 it("shows the rider's first name, the door note and the line to the pickup", async () => {
-  const { app } = await launchAcceptedTrip(server);
+  const { app } = await launchDriverAtAcceptedTrip(server);
 
   expect(app.screen.getByText('Asha')).toBeOnTheScreen();
   expect(app.screen.getByText('Blue gate')).toBeOnTheScreen();
@@ -25,7 +25,7 @@ it("shows the rider's first name, the door note and the line to the pickup", asy
 });
 
 it('navigates to the pickup, and to the drop after the start', async () => {
-  const { app } = await launchAcceptedTrip(server);
+  const { app } = await launchDriverAtAcceptedTrip(server);
 
   await app.press('Navigate');
   await startTrip(app);
@@ -35,7 +35,7 @@ it('navigates to the pickup, and to the drop after the start', async () => {
 });
 
 it('does not start the trip on a double tap of Arrived', async () => {
-  const { app } = await launchAcceptedTrip(server);
+  const { app } = await launchDriverAtAcceptedTrip(server);
 
   await app.press('Arrived');
   fireEvent.press(app.screen.getByRole('button', { name: 'Start trip' }));
@@ -44,7 +44,7 @@ it('does not start the trip on a double tap of Arrived', async () => {
 });
 
 it('shows the running distance and tip', async () => {
-  const { app } = await launchTripInProgress(server);
+  const { app } = await launchDriverAtTripInProgress(server);
 
   await app.device.backgroundLocation.deliverFixes(createTrack(2));
 
@@ -53,7 +53,7 @@ it('shows the running distance and tip', async () => {
 });
 
 it('refuses a fare under the minimum', async () => {
-  const { app } = await launchTripInProgress(server);
+  const { app } = await launchDriverAtTripInProgress(server);
 
   await app.press('Complete');
   await app.enterText('Fare in rupees', '9');
@@ -63,7 +63,7 @@ it('refuses a fare under the minimum', async () => {
 });
 
 it("adds a completed trip to today's totals", async () => {
-  const { app } = await launchTripInProgress(server);
+  const { app } = await launchDriverAtTripInProgress(server);
   await app.device.backgroundLocation.deliverFixes(createTrack(5.4));
 
   await completeTrip(app, '₹ 120/-');
@@ -74,7 +74,7 @@ it("adds a completed trip to today's totals", async () => {
 });
 
 it('leads from the amount to collect to a new hail', async () => {
-  const { app, rider, trip } = await launchTripInProgress(server);
+  const { app, rider, trip } = await launchDriverAtTripInProgress(server);
   await completeTrip(app, '120');
   await waitForTripStatus(rider, trip.id, 'completed');
 
@@ -85,7 +85,7 @@ it('leads from the amount to collect to a new hail', async () => {
 });
 
 it('returns home after the driver confirms a cancellation', async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
 
   await app.press('Cancel trip');
   await app.press('Yes, cancel');
@@ -95,7 +95,7 @@ it('returns home after the driver confirms a cancellation', async () => {
 });
 
 it("shows the rider's cancellation over any other screen", async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
   await app.openDrawerItem('Help');
 
   await rider.cancelTrip(trip.id);
@@ -104,7 +104,7 @@ it("shows the rider's cancellation over any other screen", async () => {
 });
 
 it("shows and speaks the rider's message", async () => {
-  const { app, rider, trip } = await launchAcceptedTrip(server);
+  const { app, rider, trip } = await launchDriverAtAcceptedTrip(server);
 
   await rider.sendTripMessage(trip.id, { id: randomUUID(), phrase: 'at_gate' });
 
@@ -118,7 +118,7 @@ it("shows and speaks the rider's message", async () => {
 });
 
 it("returns to the trip with Android's back button, which never leaves it", async () => {
-  const { app } = await launchAcceptedTrip(server);
+  const { app } = await launchDriverAtAcceptedTrip(server);
   await app.openDrawerItem('Help');
   await app.screen.findByText('The fare');
 

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tipahiya/shared';
 import {
   getPointNorthOf,
-  launchAtAcceptedTrip,
+  launchRiderAtAcceptedTrip,
   PICKUP,
   setUpInMemoryServer,
   waitUntilSynchronised,
@@ -15,7 +15,7 @@ function listHostElements() {
 }
 
 it("shows the driver's photo, initial, number plate and badge, and not the full name", async () => {
-  const { app } = await launchAtAcceptedTrip(server);
+  const { app } = await launchRiderAtAcceptedTrip(server);
 
   expect(app.screen.getByLabelText('Photo of your driver')).toBeOnTheScreen();
   expect(app.screen.getByText('Driver R')).toBeOnTheScreen();
@@ -25,7 +25,7 @@ it("shows the driver's photo, initial, number plate and badge, and not the full 
 });
 
 it('moves the marker, the distance and the arrival time with a ping', async () => {
-  const { app, driver } = await launchAtAcceptedTrip(server);
+  const { app, driver } = await launchRiderAtAcceptedTrip(server);
   const position = getPointNorthOf(PICKUP, 0.7);
   expect(app.screen.getByText('1 km away · about 4 min')).toBeOnTheScreen();
 
@@ -36,7 +36,7 @@ it('moves the marker, the distance and the arrival time with a ping', async () =
 });
 
 it('re-renders nothing outside the marker but the distance line for a ping', async () => {
-  const { app, driver } = await launchAtAcceptedTrip(server);
+  const { app, driver } = await launchRiderAtAcceptedTrip(server);
   await driver.sendPing(getPointNorthOf(PICKUP, 0.9));
   await app.screen.findByText(/^900 m away/);
   // An element gets a new props object whenever its parent renders.
@@ -52,7 +52,7 @@ it('re-renders nothing outside the marker but the distance line for a ping', asy
 });
 
 it('shows the age of an old position until the next ping', async () => {
-  const { app, driver } = await launchAtAcceptedTrip(server);
+  const { app, driver } = await launchRiderAtAcceptedTrip(server);
   await server.advanceTime(2 * MINUTE_MS);
 
   await app.restart();
@@ -64,7 +64,7 @@ it('shows the age of an old position until the next ping', async () => {
 });
 
 it('shows the last known trip as reconnecting on a cold start with no network', async () => {
-  const { app } = await launchAtAcceptedTrip(server);
+  const { app } = await launchRiderAtAcceptedTrip(server);
 
   app.device.network.setConnected(false);
   await app.restart();
@@ -74,7 +74,7 @@ it('shows the last known trip as reconnecting on a cold start with no network', 
 });
 
 it('shares the vehicle, the route and the latest position, with no phone number', async () => {
-  const { app, driver } = await launchAtAcceptedTrip(server);
+  const { app, driver } = await launchRiderAtAcceptedTrip(server);
   await driver.sendPing({ lat: 12.9415, lng: 77.6245 });
   await app.screen.findByText(/^700 m away/);
 
@@ -91,7 +91,7 @@ it('shares the vehicle, the route and the latest position, with no phone number'
 });
 
 it('returns from another screen to the trip when the driver arrives', async () => {
-  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+  const { app, driver, trip } = await launchRiderAtAcceptedTrip(server);
   await app.openDrawerItem('Help');
   await app.screen.findByText('The fare');
 

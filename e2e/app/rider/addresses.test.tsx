@@ -2,8 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import {
   DROP,
   getPointNorthOf,
-  launchAtHome,
-  launchAtModePicker,
+  launchRiderAtHome,
+  launchRiderAtModePicker,
   PICKUP,
   pressAndroidBack,
   setUpInMemoryServer,
@@ -12,14 +12,14 @@ import {
 const server = setUpInMemoryServer();
 const SEARCH_REQUEST_PATTERN = /^GET \/geocode\/search/;
 
-async function launchAtAddressSearch() {
-  const { app } = await launchAtHome(server);
+async function launchRiderAtAddressSearch() {
+  const { app } = await launchRiderAtHome(server);
   await app.press('Where to?');
   return app;
 }
 
 async function launchWithPickupNote(note: string) {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
   await app.press('Adjust pickup pin and note');
   await app.press('Add door or landmark');
   await app.enterText('Door or landmark', note);
@@ -30,7 +30,7 @@ async function launchWithPickupNote(note: string) {
 
 describe('address search', () => {
   it('shows the distance and the locality of a result', async () => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
 
     await app.enterText('Drop', '  indira ');
 
@@ -38,7 +38,7 @@ describe('address search', () => {
   });
 
   it('aborts a stalled request when the text changes', async () => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
     app.proxy.failNextRequest(SEARCH_REQUEST_PATTERN, 'stall');
     await app.enterText('Drop', 'Indira');
     await waitFor(() => expect(app.proxy.listRequestLines(SEARCH_REQUEST_PATTERN)).toHaveLength(1));
@@ -50,7 +50,7 @@ describe('address search', () => {
   });
 
   it('says when nothing matches', async () => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
 
     await app.enterText('Drop', 'Atlantis');
 
@@ -58,7 +58,7 @@ describe('address search', () => {
   });
 
   it('reports a failed search, and still offers the map', async () => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
     app.device.network.setConnected(false);
 
     await app.enterText('Drop', 'Indira');
@@ -68,7 +68,7 @@ describe('address search', () => {
   });
 
   it('refuses a query of over 200 characters', async () => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
 
     await app.enterText('Drop', 'a'.repeat(201));
 
@@ -76,7 +76,7 @@ describe('address search', () => {
   });
 
   it('swaps the pickup and the drop', async () => {
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
     await app.press(/^Drop, /);
 
     await app.press('Swap pickup and drop');
@@ -92,7 +92,7 @@ describe('pin screen', () => {
     [0.04, 'Indiranagar, Bengaluru'],
     [0.6, 'Near Indiranagar, Bengaluru'],
   ])('labels a result whose pin moved by %d km as "%s"', async (distanceKm, text) => {
-    const app = await launchAtAddressSearch();
+    const app = await launchRiderAtAddressSearch();
     const position = getPointNorthOf(DROP, distanceKm);
     await app.enterText('Drop', 'Indira');
     await app.press('Show Indiranagar on map');

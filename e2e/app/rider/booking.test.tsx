@@ -5,8 +5,8 @@ import {
   DROP,
   getPointNorthOf,
   launchApp,
-  launchAtHome,
-  launchAtModePicker,
+  launchRiderAtHome,
+  launchRiderAtModePicker,
   OWN_PICKUP_TEXT,
   PICKUP,
   pressAndroidBack,
@@ -23,14 +23,14 @@ async function launchWithLocationBlocked() {
 
 describe('pickup', () => {
   it('starts at the position of the phone, where the map is centred', async () => {
-    const { app } = await launchAtHome(server);
+    const { app } = await launchRiderAtHome(server);
 
     const position = { lat: PICKUP.lat, lng: PICKUP.lng };
     expect(app.getMapProps()).toMatchObject({ pickup: position, focusPoints: [position] });
   });
 
   it('is labelled with its coordinates when reverse geocoding fails', async () => {
-    const { app } = await launchAtHome(server);
+    const { app } = await launchRiderAtHome(server);
     app.device.network.setConnected(false);
 
     app.getMapProps().onMarkerDragEnd?.('pickup', { lat: 12.95, lng: 77.6 });
@@ -39,7 +39,7 @@ describe('pickup', () => {
   });
 
   it('follows the phone when the rider returns to the app elsewhere', async () => {
-    const { app } = await launchAtHome(server);
+    const { app } = await launchRiderAtHome(server);
 
     app.device.appState.setForeground(false);
     app.device.location.moveTo(DROP);
@@ -49,7 +49,7 @@ describe('pickup', () => {
   });
 
   it('returns from a dragged position to the phone with the locate button', async () => {
-    const { app } = await launchAtHome(server);
+    const { app } = await launchRiderAtHome(server);
     app.getMapProps().onMarkerDragEnd?.('pickup', DROP);
     await app.screen.findByText('Near Indiranagar, Bengaluru');
 
@@ -96,7 +96,7 @@ describe('mode picker', () => {
       ratePerKm: '18',
     });
 
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
 
     expect(app.screen.getAllByRole('radio').map((row) => row.props.accessibilityLabel)).toEqual([
       'Auto, Meter ₹83–₹104, Tip ≈ ₹12, ₹3/km',
@@ -106,7 +106,7 @@ describe('mode picker', () => {
   });
 
   it('shows a changed tip rate while it is open', async () => {
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
 
     await server.setTipRate('auto', '3.50');
 
@@ -117,7 +117,7 @@ describe('mode picker', () => {
     [0.03, 'Pickup and drop are too close. Move one of them.'],
     [201, 'Pickup and drop must be within 200 km of each other.'],
   ])('disables Search for a route of %d km and names the cause', async (distanceKm, message) => {
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
 
     app.getMapProps().onMarkerDragEnd?.('drop', getPointNorthOf(PICKUP, distanceKm));
 
@@ -126,7 +126,7 @@ describe('mode picker', () => {
   });
 
   it('remembers the mode across a restart', async () => {
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
     await app.press(/^Taxi/);
 
     await app.restart();
@@ -136,7 +136,7 @@ describe('mode picker', () => {
   });
 
   it("closes with Android's back button", async () => {
-    const { app } = await launchAtModePicker(server);
+    const { app } = await launchRiderAtModePicker(server);
 
     await waitFor(() => expect(pressAndroidBack().wasHandled).toBe(true));
 

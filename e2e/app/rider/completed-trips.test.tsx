@@ -6,8 +6,8 @@ import {
   createRider,
   DROP,
   launchApp,
-  launchAtHome,
-  launchAtPaymentSummary,
+  launchRiderAtHome,
+  launchRiderAtPaymentSummary,
   PICKUP,
   setUpInMemoryServer,
   shiftWallClock,
@@ -24,7 +24,7 @@ async function launchWithHistory() {
   return { app: await launchApp(server, rider), driver };
 }
 
-async function launchAtTripDetail() {
+async function launchRiderAtTripDetail() {
   const { app, driver } = await launchWithHistory();
   await app.openDrawerItem('History');
   await app.press(TRIP_CARD_PATTERN);
@@ -33,14 +33,14 @@ async function launchAtTripDetail() {
 
 describe('payment summary', () => {
   it('shows the distance, the fare, the tip and the total', async () => {
-    const { app } = await launchAtPaymentSummary(server);
+    const { app } = await launchRiderAtPaymentSummary(server);
 
     const amounts = app.screen.getAllByText(/^(₹\d+|[\d.]+ km)$/).map((element) => element.props.children);
     expect(amounts).toEqual(['₹136', '5.4 km', '₹120', '₹16', '₹136']);
   });
 
   it('loses its call button an hour after the trip', async () => {
-    const { app } = await launchAtPaymentSummary(server);
+    const { app } = await launchRiderAtPaymentSummary(server);
     expect(app.screen.getByText('Call driver')).toBeOnTheScreen();
 
     app.device.appState.setForeground(false);
@@ -54,7 +54,7 @@ describe('payment summary', () => {
     { elapsedMinutes: 50, expectedButtonCount: 1 },
     { elapsedMinutes: 60, expectedButtonCount: 0 },
   ])('has $expectedButtonCount call buttons after $elapsedMinutes minutes offline', async (testCase) => {
-    const { app } = await launchAtPaymentSummary(server);
+    const { app } = await launchRiderAtPaymentSummary(server);
     app.device.network.setConnected(false);
 
     app.device.appState.setForeground(false);
@@ -70,7 +70,7 @@ describe('payment summary', () => {
 
 describe('rating', () => {
   it('sends the stars and the comment, and returns home', async () => {
-    const { app, rider, trip } = await launchAtPaymentSummary(server);
+    const { app, rider, trip } = await launchRiderAtPaymentSummary(server);
     await app.press('Rate trip');
 
     await app.enterText('Comment (optional)', 'Careful driver');
@@ -85,7 +85,7 @@ describe('rating', () => {
   });
 
   it('refuses a comment of 301 code points', async () => {
-    const { app } = await launchAtPaymentSummary(server);
+    const { app } = await launchRiderAtPaymentSummary(server);
     await app.press('Rate trip');
 
     await app.enterText('Comment (optional)', '🛺'.repeat(301));
@@ -96,7 +96,7 @@ describe('rating', () => {
   });
 
   it('can be skipped, and then given once from History', async () => {
-    const { app } = await launchAtPaymentSummary(server);
+    const { app } = await launchRiderAtPaymentSummary(server);
     await app.press('Rate trip');
     await app.press('Skip');
     await app.openDrawerItem('History');
@@ -113,7 +113,7 @@ describe('rating', () => {
 
 describe('history', () => {
   it('has an empty state', async () => {
-    const { app } = await launchAtHome(server);
+    const { app } = await launchRiderAtHome(server);
 
     await app.openDrawerItem('History');
 
@@ -132,7 +132,7 @@ describe('history', () => {
   });
 
   it("dials the driver from a trip's detail within the hour", async () => {
-    const { app, driver } = await launchAtTripDetail();
+    const { app, driver } = await launchRiderAtTripDetail();
 
     await app.press('Call driver');
 
@@ -143,7 +143,7 @@ describe('history', () => {
     ['Book again', { pickup: PICKUP, drop: DROP }],
     ['Book the return', { pickup: DROP, drop: PICKUP }],
   ])('opens the mode picker with "%s"', async (buttonName, expectedRoute) => {
-    const { app } = await launchAtTripDetail();
+    const { app } = await launchRiderAtTripDetail();
 
     await app.press(buttonName);
 

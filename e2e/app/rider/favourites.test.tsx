@@ -3,8 +3,8 @@ import {
   createRider,
   DROP,
   launchApp,
-  launchAtHome,
-  launchAtModePicker,
+  launchRiderAtHome,
+  launchRiderAtModePicker,
   OWN_PICKUP_TEXT,
   PICKUP,
   setUpInMemoryServer,
@@ -48,7 +48,7 @@ it('uses a saved address as the drop', async () => {
 });
 
 it('saves the drop alone', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
 
   await app.press('Save as favourite');
   await app.press('Drop');
@@ -59,7 +59,7 @@ it('saves the drop alone', async () => {
 });
 
 it("adds the map's pickup from the empty Favourites screen", async () => {
-  const { app } = await launchAtHome(server);
+  const { app } = await launchRiderAtHome(server);
   await app.openDrawerItem('Favourites');
   await app.screen.findByText('Save a place from the map');
 
@@ -106,7 +106,7 @@ it.each([
 });
 
 it('refuses an address beyond the limit', async () => {
-  const { app, rider } = await launchAtHome(server);
+  const { app, rider } = await launchRiderAtHome(server);
   for (let index = 0; index < MAX_FAVOURITE_COUNT; index++) {
     await rider.createFavouriteAddress({ label: `Address ${index}`, ...DROP });
   }

@@ -2,8 +2,8 @@ import { waitFor } from '@testing-library/react-native';
 import { randomUUID } from 'node:crypto';
 import {
   getPointNorthOf,
-  launchAtAcceptedTrip,
-  launchAtModePicker,
+  launchRiderAtAcceptedTrip,
+  launchRiderAtModePicker,
   PICKUP,
   setUpInMemoryServer,
   waitUntilSynchronised,
@@ -20,7 +20,7 @@ async function expectNotificationTitles(app: TestApp, expectedTitles: string[]) 
 }
 
 it('asks for the permission at the first search, and not again after a refusal', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   app.device.notifications.promptAnswer = 'denied';
   expect(app.device.notifications.promptCount).toBe(0);
 
@@ -34,7 +34,7 @@ it('asks for the permission at the first search, and not again after a refusal',
 });
 
 it('does not repeat a notification after a restart', async () => {
-  const { app } = await launchAtAcceptedTrip(server);
+  const { app } = await launchRiderAtAcceptedTrip(server);
 
   await app.restart();
 
@@ -42,7 +42,7 @@ it('does not repeat a notification after a restart', async () => {
 });
 
 it('notifies of a change that only a refetch reports', async () => {
-  const { app, driver } = await launchAtAcceptedTrip(server);
+  const { app, driver } = await launchRiderAtAcceptedTrip(server);
 
   app.device.network.setConnected(false);
   await driver.sendPing(getPointNorthOf(PICKUP, 0.4));
@@ -52,7 +52,7 @@ it('notifies of a change that only a refetch reports', async () => {
 });
 
 it("withdraws the notification after the rider's own cancellation, and shows no other", async () => {
-  const { app, rider, trip } = await launchAtAcceptedTrip(server);
+  const { app, rider, trip } = await launchRiderAtAcceptedTrip(server);
 
   await rider.cancelTrip(trip.id);
 
@@ -61,7 +61,7 @@ it("withdraws the notification after the rider's own cancellation, and shows no 
 });
 
 it("notifies of the driver's message while the app is in the background", async () => {
-  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+  const { app, driver, trip } = await launchRiderAtAcceptedTrip(server);
   app.device.appState.setForeground(false);
 
   await driver.sendTripMessage(trip.id, { id: randomUUID(), phrase: 'cannot_find_you' });
@@ -70,7 +70,7 @@ it("notifies of the driver's message while the app is in the background", async 
 });
 
 it('opens the trip when its notification is tapped', async () => {
-  const { app } = await launchAtAcceptedTrip(server);
+  const { app } = await launchRiderAtAcceptedTrip(server);
   await app.openDrawerItem('Help');
   await app.screen.findByText('The fare');
 

@@ -5,8 +5,8 @@ import {
   createOnlineDriver,
   createSearchingTrip,
   DROP,
-  launchAtAcceptedTrip,
-  launchAtModePicker,
+  launchRiderAtAcceptedTrip,
+  launchRiderAtModePicker,
   PICKUP,
   pressAndroidBack,
   setUpInMemoryServer,
@@ -16,22 +16,22 @@ import {
 const server = setUpInMemoryServer();
 const CREATE_TRIP_PATTERN = /^POST \/trips$/;
 
-async function launchAtSearching() {
-  const { app, rider } = await launchAtModePicker(server);
+async function launchRiderAtSearching() {
+  const { app, rider } = await launchRiderAtModePicker(server);
   await app.press('Search');
   await app.screen.findByText('Finding a driver');
   return { app, rider };
 }
 
-async function launchAtNoDriverFound() {
-  const { app, rider } = await launchAtSearching();
+async function launchRiderAtNoDriverFound() {
+  const { app, rider } = await launchRiderAtSearching();
   await server.advanceTime(SEARCH_TIMEOUT_MS);
   await app.screen.findByText('No driver found');
   return { app, rider };
 }
 
 it('searches with the selected mode and its rate', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
 
   await app.press(/^AC cab/);
   await app.press('Search');
@@ -44,13 +44,13 @@ it('shows the number of drivers hailed', async () => {
   await createOnlineDriver(server);
   await createOnlineDriver(server, { vehicleNo: 'KA02CD5678' });
 
-  const { app } = await launchAtSearching();
+  const { app } = await launchRiderAtSearching();
 
   expect(await app.screen.findByText('2 drivers hailed')).toBeOnTheScreen();
 });
 
 it('returns to the same route after the rider cancels the search', async () => {
-  const { app, rider } = await launchAtSearching();
+  const { app, rider } = await launchRiderAtSearching();
 
   await app.press('Cancel search');
   await app.press('Yes, cancel');
@@ -61,7 +61,7 @@ it('returns to the same route after the rider cancels the search', async () => {
 });
 
 it("keeps searching after Android's back button", async () => {
-  const { app } = await launchAtSearching();
+  const { app } = await launchRiderAtSearching();
   await waitUntilSynchronised(app);
 
   expect(pressAndroidBack().wasHandled).toBe(false);
@@ -69,7 +69,7 @@ it("keeps searching after Android's back button", async () => {
 });
 
 it('does not repeat a failed search when the network returns', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
   app.proxy.failNextRequest(CREATE_TRIP_PATTERN, 'drop_request');
 
   await app.press('Search');
@@ -81,7 +81,7 @@ it('does not repeat a failed search when the network returns', async () => {
 });
 
 it('reuses the trip id when the rider retries a search that got no reply', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
   const createUuid = jest.spyOn(app.services.dependencies, 'createUuid');
   app.proxy.failNextRequest(CREATE_TRIP_PATTERN, 'drop_request');
   await app.press('Search');
@@ -94,7 +94,7 @@ it('reuses the trip id when the rider retries a search that got no reply', async
 });
 
 it('starts a new search when the one whose reply was lost has ended meanwhile', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
   const tripId = randomUUID();
   jest.spyOn(app.services.dependencies, 'createUuid').mockReturnValueOnce(tripId);
   app.proxy.failNextRequest(CREATE_TRIP_PATTERN, 'drop_request');
@@ -111,7 +111,7 @@ it('starts a new search when the one whose reply was lost has ended meanwhile', 
 });
 
 it('shows the search whose reply and event were both lost', async () => {
-  const { app } = await launchAtModePicker(server);
+  const { app } = await launchRiderAtModePicker(server);
   app.services.dependencies.realtimeClient.disconnect();
   app.proxy.failNextRequest(CREATE_TRIP_PATTERN, 'drop_reply');
 
@@ -121,7 +121,7 @@ it('shows the search whose reply and event were both lost', async () => {
 });
 
 it('shows a rate that has just changed instead of searching', async () => {
-  const { app, rider } = await launchAtModePicker(server);
+  const { app, rider } = await launchRiderAtModePicker(server);
   const searchButton = await app.screen.findByRole('button', { name: 'Search' });
 
   // The request is still on its way, so that no poll can report the new rate first.
@@ -134,7 +134,7 @@ it('shows a rate that has just changed instead of searching', async () => {
 });
 
 it('starts a new search with Retry after no driver was found', async () => {
-  const { app, rider } = await launchAtNoDriverFound();
+  const { app, rider } = await launchRiderAtNoDriverFound();
 
   await app.press('Retry');
 
@@ -143,7 +143,7 @@ it('starts a new search with Retry after no driver was found', async () => {
 });
 
 it('reopens the route with Change mode, also after a restart', async () => {
-  const { app } = await launchAtNoDriverFound();
+  const { app } = await launchRiderAtNoDriverFound();
   await app.restart();
 
   await app.press('Change mode');
@@ -153,7 +153,7 @@ it('reopens the route with Change mode, also after a restart', async () => {
 });
 
 it('searches again with one tap after the driver cancels', async () => {
-  const { app, rider, driver, trip } = await launchAtAcceptedTrip(server);
+  const { app, rider, driver, trip } = await launchRiderAtAcceptedTrip(server);
   await driver.cancelTrip(trip.id);
   await app.screen.findByText('Your driver cancelled');
 

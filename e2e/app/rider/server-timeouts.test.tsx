@@ -1,12 +1,12 @@
 import { waitFor } from '@testing-library/react-native';
 import { MINUTE_MS } from '@tipahiya/shared';
-import { DROP, getPointNorthOf, launchAtAcceptedTrip, PICKUP, setUpRealServer } from '../support';
+import { DROP, getPointNorthOf, launchRiderAtAcceptedTrip, PICKUP, setUpRealServer } from '../support';
 
 const server = setUpRealServer();
 
-it('gets an SMS for an arrival while in the background with notifications blocked', async () => {
-  const { app, driver, trip } = await launchAtAcceptedTrip(server);
-  app.device.notifications.permission = 'blocked';
+it('gets an SMS for an arrival while in the background with the channel muted', async () => {
+  const { app, driver, trip } = await launchRiderAtAcceptedTrip(server);
+  app.device.notifications.mutedChannelIds.add('trip-updates');
   app.device.appState.setForeground(false);
 
   await driver.markArrived(trip.id);
@@ -15,7 +15,7 @@ it('gets an SMS for an arrival while in the background with notifications blocke
 });
 
 it('offers the same search after the system cancels for a driver who stopped pinging', async () => {
-  const { app } = await launchAtAcceptedTrip(server);
+  const { app } = await launchRiderAtAcceptedTrip(server);
 
   await server.advanceTime(16 * MINUTE_MS);
 
@@ -24,7 +24,7 @@ it('offers the same search after the system cancels for a driver who stopped pin
 });
 
 it("books again from the phone's position after the system cancels a trip in progress", async () => {
-  const { app, driver, trip } = await launchAtAcceptedTrip(server);
+  const { app, driver, trip } = await launchRiderAtAcceptedTrip(server);
   const position = getPointNorthOf(PICKUP, 2);
   await driver.markArrived(trip.id);
   await driver.startTrip(trip.id);

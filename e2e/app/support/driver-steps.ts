@@ -23,15 +23,15 @@ export async function launchOnlineDriver(server: TestServer) {
   return { app: await launchDriverApp(server, driver), driver, rider };
 }
 
-export async function launchAcceptedTrip(server: TestServer) {
+export async function launchDriverAtAcceptedTrip(server: TestServer) {
   const { app, driver, rider } = await launchOnlineDriver(server);
   const trip = await createAcceptedTrip(rider, driver, { pickup: { ...PICKUP, note: 'Blue gate' } });
   await app.screen.findByText('Go to the pickup');
   return { app, driver, rider, trip };
 }
 
-export async function launchTripInProgress(server: TestServer) {
-  const context = await launchAcceptedTrip(server);
+export async function launchDriverAtTripInProgress(server: TestServer) {
+  const context = await launchDriverAtAcceptedTrip(server);
   await startTrip(context.app);
   await waitForTripStatus(context.rider, context.trip.id, 'in_progress');
   return context;

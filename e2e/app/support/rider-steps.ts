@@ -13,22 +13,22 @@ export async function chooseDrop(app: TestApp) {
   await app.press(/^Indiranagar/);
 }
 
-export async function launchAtHome(server: TestServer) {
+export async function launchRiderAtHome(server: TestServer) {
   const rider = await createRider(server);
   const app = await launchApp(server, rider);
   await app.screen.findByText(OWN_PICKUP_TEXT);
   return { app, rider };
 }
 
-export async function launchAtModePicker(server: TestServer) {
-  const { app, rider } = await launchAtHome(server);
+export async function launchRiderAtModePicker(server: TestServer) {
+  const { app, rider } = await launchRiderAtHome(server);
   await chooseDrop(app);
   await app.screen.findByText('AC cab');
   return { app, rider };
 }
 
 /** The rider has granted the notification permission, and the driver is 1 km from the pickup. */
-export async function launchAtAcceptedTrip(server: TestServer) {
+export async function launchRiderAtAcceptedTrip(server: TestServer) {
   const rider = await createRider(server);
   const driver = await createOnlineDriver(server);
   const app = await launchApp(server, rider, (device) => {
@@ -40,7 +40,7 @@ export async function launchAtAcceptedTrip(server: TestServer) {
 }
 
 /** The fare is ₹120 and the tip is ₹16. */
-export async function launchAtPaymentSummary(server: TestServer) {
+export async function launchRiderAtPaymentSummary(server: TestServer) {
   const rider = await createRider(server);
   const driver = await createOnlineDriver(server);
   const trip = await createTripInProgress(rider, driver);

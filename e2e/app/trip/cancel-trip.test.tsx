@@ -1,9 +1,9 @@
-import { launchAtAcceptedTrip, setUpInMemoryServer, waitUntilSynchronised } from '../support';
+import { launchRiderAtAcceptedTrip, setUpInMemoryServer, waitUntilSynchronised } from '../support';
 
 const server = setUpInMemoryServer();
 
 async function openCancelDialog() {
-  const context = await launchAtAcceptedTrip(server);
+  const context = await launchRiderAtAcceptedTrip(server);
   await context.app.press('Cancel trip');
   return context;
 }

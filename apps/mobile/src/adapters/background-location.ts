@@ -13,7 +13,6 @@ async function isStarted(): Promise<boolean> {
 
 export const backgroundLocation: BackgroundLocation = {
   isAvailable: () => Promise.resolve(!isRunningInExpoGo()),
-  isStarted,
 
   start: ({ title, body }) =>
     Location.startLocationUpdatesAsync(TASK_NAME, {

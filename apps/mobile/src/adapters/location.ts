@@ -1,6 +1,7 @@
 import { SECOND_MS, TRIP_PING_INTERVAL_MS, type GpsFix } from '@tipahiya/shared';
 import * as Location from 'expo-location';
 import type { ForegroundLocation } from '@/device/location';
+import type { PermissionStatus } from '@/device/permission';
 import { convertToPermissionStatus } from './permission';
 
 const FIX_OPTIONS: Location.LocationOptions = {
@@ -28,9 +29,15 @@ export function convertToGpsFix({ coords, timestamp }: Location.LocationObject):
   return { timestampMs: Math.round(timestamp), lat: coords.latitude, lng: coords.longitude, accuracyM };
 }
 
+/** An approximate position can be kilometres off, which suits neither a pickup nor a driver. */
+function convertLocationPermission(response: Location.LocationPermissionResponse): PermissionStatus {
+  const isApproximate = response.android?.accuracy === 'coarse' || response.ios?.accuracy === 'reduced';
+  return response.granted && isApproximate ? 'blocked' : convertToPermissionStatus(response);
+}
+
 export const location: ForegroundLocation = {
-  getPermission: () => Location.getForegroundPermissionsAsync().then(convertToPermissionStatus),
-  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertToPermissionStatus),
+  getPermission: () => Location.getForegroundPermissionsAsync().then(convertLocationPermission),
+  requestPermission: () => Location.requestForegroundPermissionsAsync().then(convertLocationPermission),
   hasServicesEnabled: Location.hasServicesEnabledAsync,
 
   async getCurrentFix() {

@@ -1,8 +1,10 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createLocalNotifications } from './notifications';
 
 jest.mock('expo-notifications', () => ({
-  AndroidImportance: {},
+  AndroidImportance: { NONE: 2, LOW: 4, DEFAULT: 5 },
+  getNotificationChannelAsync: jest.fn(),
   SchedulableTriggerInputTypes: { TIME_INTERVAL: 'timeInterval' },
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
@@ -40,4 +42,17 @@ it('dismisses both the scheduled and the shown notification', async () => {
 
   expect(Notifications.cancelScheduledNotificationAsync).toHaveBeenCalledWith('hail');
   expect(Notifications.dismissNotificationAsync).toHaveBeenCalledWith('hail');
+});
+
+it.each([
+  ['turned off', { importance: Notifications.AndroidImportance.NONE }, true],
+  ['silent', { importance: Notifications.AndroidImportance.LOW }, true],
+  ['audible', { importance: Notifications.AndroidImportance.DEFAULT }, false],
+  ['not created yet', null, false],
+])('reports whether a channel that is %s is muted', async (_description, channel, isMutedOnAndroid) => {
+  jest.mocked(Notifications.getNotificationChannelAsync).mockResolvedValue(channel);
+
+  const isMuted = await createLocalNotifications().isChannelMuted('hails');
+
+  expect(isMuted).toBe(Platform.OS === 'android' && isMutedOnAndroid);
 });

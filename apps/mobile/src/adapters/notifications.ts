@@ -1,5 +1,6 @@
 import { SECOND_MS } from '@tipahiya/shared';
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import type { LocalNotification, LocalNotifications } from '@/device/notifications';
 import { convertToPermissionStatus } from './permission';
 
@@ -40,6 +41,12 @@ export function createLocalNotifications(): LocalNotifications {
         importance: ANDROID_IMPORTANCE[importance],
         enableVibrate: true,
       });
+    },
+
+    async isChannelMuted(channelId) {
+      if (Platform.OS !== 'android') return false;
+      const channel = await Notifications.getNotificationChannelAsync(channelId);
+      return channel !== null && channel.importance < Notifications.AndroidImportance.DEFAULT;
     },
 
     show: (notification) => postNotification(notification, { channelId: notification.channelId }),

@@ -8,7 +8,6 @@ export interface ServiceNotification {
 export interface BackgroundLocation {
   /** False in Expo Go. */
   isAvailable: () => Promise<boolean>;
-  isStarted: () => Promise<boolean>;
   /** Android rejects this call unless the app is in the foreground. */
   start: (notification: ServiceNotification) => Promise<void>;
   stop: () => Promise<void>;

@@ -3,6 +3,7 @@ import type { Unsubscribe } from '@/lib/unsubscribe';
 import type { PermissionStatus } from './permission';
 
 export interface ForegroundLocation {
+  /** Access to the approximate position alone counts as `blocked`. */
   getPermission: () => Promise<PermissionStatus>;
   requestPermission: () => Promise<PermissionStatus>;
   hasServicesEnabled: () => Promise<boolean>;

@@ -24,6 +24,8 @@ export interface LocalNotifications {
   requestPermission: () => Promise<PermissionStatus>;
   /** Creates or renames an Android channel. Does nothing on iOS. */
   setChannel: (channel: NotificationChannel) => Promise<void>;
+  /** Whether the user has turned off or silenced an Android channel. Always false on iOS. */
+  isChannelMuted: (channelId: string) => Promise<boolean>;
   show: (notification: LocalNotification) => Promise<void>;
   /** The system shows it after `delayMs`, also when the app's process has ended. */
   schedule: (notification: LocalNotification, delayMs: number) => Promise<void>;

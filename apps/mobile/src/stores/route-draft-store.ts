@@ -1,7 +1,7 @@
 import { calculateDistanceKm, type Address, type Coordinates } from '@tipahiya/shared';
 import { createStore, type StoreApi } from 'zustand';
 
-const SAME_ADDRESS_RADIUS_KM = 0.1;
+export const SAME_ADDRESS_RADIUS_KM = 0.1;
 
 /** A point without `text` gets its label by reverse geocoding. */
 export type RoutePoint = Coordinates & Partial<Address>;

@@ -9,7 +9,6 @@ export class FakeBackgroundLocation implements BackgroundLocation {
   task: ((fixes: GpsFix[]) => Promise<void>) | null = null;
 
   isAvailable = async () => !this.isExpoGo;
-  isStarted = async () => this.serviceNotification !== null;
 
   start = async (notification: ServiceNotification) => {
     this.serviceNotification = notification;

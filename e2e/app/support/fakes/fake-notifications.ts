@@ -4,6 +4,7 @@ import { ListenerSet } from './listener-set';
 
 export class FakeNotifications extends FakePermission implements LocalNotifications {
   readonly channels = new Map<string, NotificationChannel>();
+  readonly mutedChannelIds = new Set<string>();
   /** Every notification that was shown, oldest first. */
   readonly history: LocalNotification[] = [];
   readonly displayed = new Map<string, LocalNotification>();
@@ -11,6 +12,7 @@ export class FakeNotifications extends FakePermission implements LocalNotificati
   private readonly tapListeners = new ListenerSet<string>();
 
   setChannel = async (channel: NotificationChannel) => void this.channels.set(channel.id, channel);
+  isChannelMuted = async (channelId: string) => this.mutedChannelIds.has(channelId);
 
   show = async (notification: LocalNotification) => {
     if (this.permission !== 'granted') return;

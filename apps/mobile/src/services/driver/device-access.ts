@@ -1,6 +1,7 @@
 import { createStore } from 'zustand';
 import type { Dependencies } from '@/dependencies';
 import type { PermissionStatus } from '@/device/permission';
+import { getTopicId } from './driver-notifier';
 
 export type LocationAccess = PermissionStatus | 'services_off';
 
@@ -19,13 +20,17 @@ export class DeviceAccess {
   /** The system reports no change of these, so they are read again whenever one may have changed. */
   async refreshAccess(): Promise<LocationAccess> {
     const { location, notifications } = this.dependencies;
-    const [permission, hasServicesEnabled, notificationPermission] = await Promise.all([
+    const [permission, hasServicesEnabled, notificationPermission, areHailsMuted] = await Promise.all([
       location.getPermission(),
       location.hasServicesEnabled(),
       notifications.getPermission(),
+      notifications.isChannelMuted(getTopicId('hails')),
     ]);
     const locationAccess = permission === 'granted' && !hasServicesEnabled ? 'services_off' : permission;
-    this.store.setState({ locationAccess, canNotify: notificationPermission === 'granted' });
+    this.store.setState({
+      locationAccess,
+      canNotify: notificationPermission === 'granted' && !areHailsMuted,
+    });
     return locationAccess;
   }
 

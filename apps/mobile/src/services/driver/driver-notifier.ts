@@ -16,7 +16,8 @@ const IMPORTANCE_BY_TOPIC: Record<Topic, NotificationChannel['importance']> = {
   status: 'high',
 };
 
-function getTopicId(topic: Topic): string {
+/** Returns the id of both the channel and the notification of `topic`. */
+export function getTopicId(topic: Topic): string {
   return `driver-${topic}`;
 }
 

@@ -4,15 +4,17 @@ const ARRIVAL_EVENT = { kind: 'arrived', payload: { tripId: 'trip-1', vehicleNo:
 
 // The server sends an SMS for an event that is not acknowledged.
 it.each([
-  { isForeground: false, permission: 'granted', expectedCount: 1 },
-  { isForeground: false, permission: 'blocked', expectedCount: 0 },
-  { isForeground: true, permission: 'blocked', expectedCount: 1 },
+  { isForeground: false, permission: 'granted', isMuted: false, expectedCount: 1 },
+  { isForeground: false, permission: 'granted', isMuted: true, expectedCount: 0 },
+  { isForeground: false, permission: 'blocked', isMuted: false, expectedCount: 0 },
+  { isForeground: true, permission: 'blocked', isMuted: true, expectedCount: 1 },
 ])(
-  'sends $expectedCount acknowledgements with isForeground $isForeground and permission $permission',
-  async ({ isForeground, permission, expectedCount }) => {
+  'sends $expectedCount acknowledgements with isForeground $isForeground, permission $permission and isMuted $isMuted',
+  async ({ isForeground, permission, isMuted, expectedCount }) => {
     const session = await new RiderSession(createTrip()).start();
     const acknowledge = jest.fn();
     session.device.notifications.getPermission.mockResolvedValue(permission);
+    session.device.notifications.isChannelMuted.mockResolvedValue(isMuted);
     await session.setForeground(isForeground);
 
     session.events.emit('notification', ARRIVAL_EVENT, acknowledge);

@@ -108,7 +108,7 @@ export class TripNotifier {
       await this.setChannel();
       if ((await notifications.getPermission()) !== 'granted') return;
       await notifications.show({ id: NOTIFICATION_ID, channelId: CHANNEL_ID, title, body });
-      this.wasLastNotificationAudible = true;
+      this.wasLastNotificationAudible = !(await notifications.isChannelMuted(CHANNEL_ID));
     });
   }
 
