@@ -1,17 +1,14 @@
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions, View } from 'react-native';
-import { RadioRow } from '@/components/ui';
+import { View } from 'react-native';
+import { RadioRow, useHasLargeText } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { LANGUAGE_NAMES, LANGUAGES } from '@/i18n/languages';
-
-// Above this, a language name no longer fits in half of a small screen.
-const MAX_TWO_COLUMN_FONT_SCALE = 1.3;
 
 export function LanguagePicker(): ReactNode {
   const { t, i18n } = useTranslation();
   const currentLanguage = useLanguage();
-  const hasTwoColumns = useWindowDimensions().fontScale <= MAX_TWO_COLUMN_FONT_SCALE;
+  const hasTwoColumns = !useHasLargeText();
   return (
     <View role="radiogroup" aria-label={t('account.profile.language')} className="flex-row flex-wrap gap-2">
       {LANGUAGES.map((language) => (

@@ -4,15 +4,16 @@ import { useTranslation } from 'react-i18next';
 import { MapScreenLayout, type MapScreenLayoutProps } from '@/components/map';
 import { IconButton } from '@/components/ui';
 import { useDependencies } from '@/hooks/use-services';
-import { OfflineBanner } from './connection-status';
+import { ConnectionNotice } from './connection-status';
 
 interface MapScreenProps extends Omit<MapScreenLayoutProps, 'MapView' | 'topLeft'> {
   /** Replaces the drawer button with a back button. */
   onBack?: () => void;
+  isOnTrip?: boolean;
 }
 
-/** A map under a sheet, with the drawer button and the offline banner. */
-export function MapScreen({ onBack, banner, ...layoutProps }: MapScreenProps): ReactNode {
+/** A map under a sheet, with the drawer button and the connection status. */
+export function MapScreen({ onBack, isOnTrip = false, notices, ...layoutProps }: MapScreenProps): ReactNode {
   const { t } = useTranslation();
   const { MapView } = useDependencies();
   const navigation = useNavigation();
@@ -27,12 +28,12 @@ export function MapScreen({ onBack, banner, ...layoutProps }: MapScreenProps): R
       onPress={() => navigation.dispatch(DrawerActions.openDrawer())}
     />
   );
-  const banners = (
+  const allNotices = (
     <>
-      <OfflineBanner />
-      {banner}
+      <ConnectionNotice isOnTrip={isOnTrip} />
+      {notices}
     </>
   );
 
-  return <MapScreenLayout MapView={MapView} topLeft={topLeft} banner={banners} {...layoutProps} />;
+  return <MapScreenLayout MapView={MapView} topLeft={topLeft} notices={allNotices} {...layoutProps} />;
 }

@@ -17,14 +17,14 @@ describe('fitCamera', () => {
     });
   });
 
-  it('fits a north-south route between the paddings, with 48 dp to spare at each end', () => {
+  it('fits a north-south route between the paddings, with 32 dp to spare at each end', () => {
     const drop = { lat: 12.8, lng: 77.6245 };
 
     const { zoom } = fitCamera([KORAMANGALA, drop], SIZE, { top: 40, bottom: 300 });
 
     const routeHeight =
       (projectCoordinates(drop).y - projectCoordinates(KORAMANGALA).y) * calculateWorldSize(zoom);
-    expect(routeHeight).toBeCloseTo(640 - 40 - 300 - 2 * 48);
+    expect(routeHeight).toBeCloseTo(640 - 40 - 300 - 2 * 32);
   });
 
   it('returns a usable zoom when the sheet covers nearly all of the map', () => {

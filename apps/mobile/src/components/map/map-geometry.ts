@@ -20,9 +20,9 @@ export interface MapCamera {
 export const NO_PADDING: MapPadding = { top: 0, bottom: 0 };
 export const STREET_ZOOM = 16;
 const WORLD_SIZE_AT_ZOOM_0 = 256;
-// Room around the outermost points: for the buttons that float at the sides, and for a pin's height.
+// Room around the outermost points: for the buttons that float at the sides, and for a vehicle marker.
 const HORIZONTAL_FIT_MARGIN = 80;
-const VERTICAL_FIT_MARGIN = 48;
+const VERTICAL_FIT_MARGIN = 32;
 const MIN_FIT_LENGTH = 40;
 
 function convertToDegrees(radians: number): number {

@@ -5,19 +5,23 @@ import { IconButton, Sheet, type SheetProps } from '@/components/ui';
 import type { MapContent, MapViewProps } from './map-view-props';
 
 // The camera keeps its own margin around the points, so only part of the 56 dp button row is reserved.
-const TOP_BAR_PADDING = 24;
+const MIN_TOP_PADDING = 40;
+// The row's own padding, and the height of a pin less the camera's margin.
+const NOTICE_MARGIN = 20;
+// The button and its bottom margin.
+const LOCATE_BUTTON_HEIGHT = 60;
 
 export interface MapScreenLayoutProps {
   MapView: ComponentType<MapViewProps>;
   map: MapContent;
-  topLeft?: ReactNode;
-  topCenter?: ReactNode;
+  topLeft: ReactNode;
   topRight?: ReactNode;
-  /** Floats under the top buttons. */
-  banner?: ReactNode;
+  /** `MapNotice` elements, which stack between the top buttons. */
+  notices?: ReactNode;
   /** Shows the locate button, which recentres the camera and then calls `onPress`. */
   locate?: { label: string; onPress?: () => void };
   footer?: ReactNode;
+  sheetBodyKey?: SheetProps['bodyKey'];
   sheetMaxHeight?: SheetProps['maxHeight'];
   children: ReactNode;
 }
@@ -27,19 +31,23 @@ export function MapScreenLayout({
   MapView,
   map,
   topLeft,
-  topCenter,
   topRight,
-  banner,
+  notices,
   locate,
   footer,
+  sheetBodyKey,
   sheetMaxHeight,
   children,
 }: MapScreenLayoutProps): ReactNode {
   const insets = useSafeAreaInsets();
   const [sheetHeight, setSheetHeight] = useState(0);
-  const [bannerHeight, setBannerHeight] = useState(0);
+  const [noticesHeight, setNoticesHeight] = useState(0);
+  const [hasRoomForLocate, setHasRoomForLocate] = useState(true);
   const [recenterCount, setRecenterCount] = useState(0);
-  const padding = { top: insets.top + TOP_BAR_PADDING + bannerHeight, bottom: sheetHeight };
+  const padding = {
+    top: insets.top + Math.max(MIN_TOP_PADDING, noticesHeight + NOTICE_MARGIN),
+    bottom: sheetHeight,
+  };
 
   function handleLocatePress(): void {
     setRecenterCount(recenterCount + 1);
@@ -51,25 +59,25 @@ export function MapScreenLayout({
       <View className="absolute inset-0">
         <MapView {...map} padding={padding} recenterCount={recenterCount} />
       </View>
-      <View pointerEvents="box-none" className="flex-row items-center gap-2 px-4 py-2">
-        <View pointerEvents="box-none" className="min-h-12 min-w-12">
-          {topLeft}
+      <View pointerEvents="box-none" className="flex-row items-start gap-2 px-4 py-2">
+        {topLeft}
+        <View
+          pointerEvents="box-none"
+          className="flex-1 items-center gap-1.5"
+          onLayout={(event) => setNoticesHeight(Math.round(event.nativeEvent.layout.height))}
+        >
+          {notices}
         </View>
-        <View pointerEvents="box-none" className="flex-1 items-center">
-          {topCenter}
-        </View>
-        <View pointerEvents="box-none" className="min-w-12 flex-row gap-2">
+        <View pointerEvents="box-none" className="w-12">
           {topRight}
         </View>
       </View>
       <View
-        className="gap-2 px-4"
-        onLayout={(event) => setBannerHeight(Math.round(event.nativeEvent.layout.height))}
+        pointerEvents="box-none"
+        className="flex-1 items-end justify-end"
+        onLayout={(event) => setHasRoomForLocate(event.nativeEvent.layout.height >= LOCATE_BUTTON_HEIGHT)}
       >
-        {banner}
-      </View>
-      <View pointerEvents="box-none" className="flex-1 items-end justify-end overflow-hidden">
-        {locate && (
+        {locate && hasRoomForLocate && (
           <View className="mb-3 mr-4">
             <IconButton
               variant="map"
@@ -81,7 +89,12 @@ export function MapScreenLayout({
           </View>
         )}
       </View>
-      <Sheet footer={footer} maxHeight={sheetMaxHeight} onHeightChange={setSheetHeight}>
+      <Sheet
+        footer={footer}
+        bodyKey={sheetBodyKey}
+        maxHeight={sheetMaxHeight}
+        onHeightChange={setSheetHeight}
+      >
         {children}
       </Sheet>
     </View>

@@ -1,26 +1,39 @@
 import { canTransition, type Trip } from '@tipahiya/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Button, ConfirmDialog } from '@/components/ui';
+import { Button, ConfirmDialog, RoundAction } from '@/components/ui';
 import { useRole } from '@/hooks/use-services';
 import { getErrorMessage } from '@/i18n/error-message';
 import { useCancelTripMutation } from '@/queries/current-trip';
 
+interface CancelTripButtonProps {
+  trip: Pick<Trip, 'id' | 'status'>;
+  /** Renders a `RoundAction` in place of a text button. */
+  isRound?: boolean;
+}
+
 /** Renders nothing in a status in which the user's role cannot cancel. */
-export function CancelTripButton({ trip }: { trip: Pick<Trip, 'id' | 'status'> }): ReactNode {
+export function CancelTripButton({ trip, isRound = false }: CancelTripButtonProps): ReactNode {
   const { t } = useTranslation();
   const role = useRole();
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   if (!canTransition(trip.status, 'cancelled', role)) return null;
+  const label = t('common.cancelTrip.action');
+  const openDialog = (): void => setIsDialogOpen(true);
 
   return (
     <>
-      <Button
-        variant="dangerText"
-        size="compact"
-        label={t('common.cancelTrip.action')}
-        onPress={() => setIsDialogOpen(true)}
-      />
+      {isRound ? (
+        <RoundAction
+          icon="close"
+
+          label={t('common.cancel')}
+          accessibilityLabel={label}
+          onPress={openDialog}
+        />
+      ) : (
+        <Button variant="dangerText" size="compact" label={label} onPress={openDialog} />
+      )}
       {isDialogOpen && <CancelTripDialog tripId={trip.id} onClose={() => setIsDialogOpen(false)} />}
     </>
   );

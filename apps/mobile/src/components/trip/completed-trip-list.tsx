@@ -4,12 +4,13 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryStatus, RequestError } from '@/components/request-error';
-import { EmptyState, Spinner } from '@/components/ui';
+import { EmptyState, Spinner, Text } from '@/components/ui';
 import { useCompletedTripsQuery } from '@/queries/completed-trips';
 import { TripCard } from './trip-card';
 
 // By default FlashList holds the visible rows in place, which would hide a new trip above the top edge.
 const CONTENT_POSITION_OPTIONS = { disabled: true };
+const EMPTY_CONTENT_STYLE = { flexGrow: 1 };
 
 interface CompletedTripListProps {
   /** Scrolls with the list. */
@@ -24,6 +25,7 @@ export function CompletedTripList({ header, onTripPress, onRefresh }: CompletedT
   const { t } = useTranslation();
   const trips = useCompletedTripsQuery();
   const [isRefreshing, setIsRefreshing] = useState(false);
+  const hasTrips = Boolean(trips.data?.length);
 
   async function refreshList(): Promise<void> {
     setIsRefreshing(true);
@@ -48,12 +50,27 @@ export function CompletedTripList({ header, onTripPress, onRefresh }: CompletedT
       refreshing={isRefreshing}
       onRefresh={() => void refreshList()}
       onEndReached={loadNextPage}
+      contentContainerStyle={hasTrips ? undefined : EMPTY_CONTENT_STYLE}
       ListHeaderComponent={
         <View className="gap-4 px-6">
           {header}
-          {!trips.isFetchNextPageError && <QueryStatus query={trips} />}
-          {trips.data?.length === 0 && (
-            <EmptyState illustration="history" title={t('common.completedTrips.empty')} />
+          {hasTrips && !trips.isFetchNextPageError && <QueryStatus query={trips} />}
+          {hasTrips && (
+            <Text variant="caption" color="textMuted">
+              {t('common.tipNotice')}
+            </Text>
+          )}
+        </View>
+      }
+      ListEmptyComponent={
+        <View className="grow px-6 pt-6">
+          <QueryStatus fillsScreen={!header} query={trips} />
+          {trips.data && (
+            <EmptyState
+              compact={Boolean(header)}
+              illustration="history"
+              title={t('common.completedTrips.empty')}
+            />
           )}
         </View>
       }

@@ -1,3 +1,5 @@
+export * from './amount-due';
+export * from './arrival-estimate';
 export * from './cancel-trip-button';
 export * from './completed-trip-list';
 export * from './emergency-button';

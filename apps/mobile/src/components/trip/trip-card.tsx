@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { VehicleSideView } from '@/components/artwork';
-import { Card, Divider, StarRating, Text } from '@/components/ui';
+import { Card, Divider, StarRating, Text, useHasLargeText } from '@/components/ui';
 import { useLanguage } from '@/hooks/use-language';
 import { formatRupees } from '@/lib/format';
 import { formatDate } from '@/lib/format-date';
@@ -13,6 +13,7 @@ import { TripRoute } from './trip-route';
 export function TripCard({ trip, onPress }: { trip: Trip; onPress?: (trip: Trip) => void }): ReactNode {
   const { t } = useTranslation();
   const language = useLanguage();
+  const hasLargeText = useHasLargeText();
   const { fare, tip, completedAt, rating } = trip;
   if (fare === null || tip === null || completedAt === null) return null;
 
@@ -24,7 +25,7 @@ export function TripCard({ trip, onPress }: { trip: Trip; onPress?: (trip: Trip)
   const content = (
     <>
       <View className="flex-row items-center gap-3">
-        <VehicleSideView mode={trip.mode} width={48} />
+        {!hasLargeText && <VehicleSideView mode={trip.mode} width={48} />}
         <View className="flex-1">
           <View className="flex-row flex-wrap justify-between gap-x-3">
             <Text variant="subtitle">{modeName}</Text>

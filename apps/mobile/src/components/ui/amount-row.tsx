@@ -14,7 +14,7 @@ export function AmountRow({ label, value, detail, emphasized = false }: AmountRo
   return (
     <View accessible>
       <View className="flex-row flex-wrap items-center gap-x-4">
-        <Text variant={emphasized ? 'subtitle' : 'body'} className="max-w-full">
+        <Text variant={emphasized ? 'subtitle' : 'body'} className="grow-[100] basis-1/2">
           {label}
         </Text>
         <Text variant={emphasized ? 'title' : 'bodyStrong'} className="max-w-full grow text-right">

@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { Pressable, View } from 'react-native';
 import type { ButtonAction } from './button';
+import { FirstLineSlot } from './first-line-slot';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
 import { type Tone, TONES } from './tones';
@@ -31,24 +32,23 @@ export function Banner({
   action,
 }: BannerProps): ReactNode {
   const { color, className } = TONES[tone];
+  const messageVariant = title || tone === 'neutral' ? 'caption' : 'body';
   useAnnouncement(tone === 'neutral' ? null : (title ?? message));
   return (
     <View className={`flex-row gap-2.5 rounded-control px-3.5 ${className}`}>
-      <View className="h-12 justify-center">
-        <Icon name={icon} size={20} color={color} />
+      <View className="pt-[13px]">
+        <FirstLineSlot variant={title ? 'body' : messageVariant}>
+          <Icon name={icon} size={20} color={color} />
+        </FirstLineSlot>
       </View>
       <View className="flex-1 flex-row flex-wrap items-center justify-between gap-x-3">
-        <View
-          accessible
-          role={tone === 'error' ? 'alert' : undefined}
-          className="min-h-12 max-w-full justify-center py-3"
-        >
+        <View accessible role={tone === 'error' ? 'alert' : undefined} className="max-w-full py-[13px]">
           {title ? (
             <Text variant="bodyStrong" color={color}>
               {title}
             </Text>
           ) : null}
-          <Text variant={title || tone === 'neutral' ? 'caption' : 'body'} color={color}>
+          <Text variant={messageVariant} color={color}>
             {message}
           </Text>
         </View>
@@ -58,7 +58,7 @@ export function Banner({
             role="button"
             aria-label={action.label}
             onPress={() => action.onPress()}
-            className="-mt-4 min-h-12 min-w-12 max-w-full justify-center self-end active:opacity-60"
+            className="-mt-4 min-h-12 min-w-12 max-w-full justify-center self-end py-[13px] active:opacity-60"
           >
             <Text variant="bodyStrong" color={color} className="underline">
               {action.label}

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
+import { FirstLineSlot } from './first-line-slot';
 import { Icon } from './icon';
 import { Text } from './text';
 import { useAnnouncement } from './use-announcement';
@@ -8,7 +9,9 @@ export function FieldError({ message }: { message: string }): ReactNode {
   useAnnouncement(message);
   return (
     <View className="flex-row gap-1.5">
-      <Icon name="alert-circle" size={17} color="error" />
+      <FirstLineSlot variant="caption">
+        <Icon name="alert-circle" size={17} color="error" />
+      </FirstLineSlot>
       <Text role="alert" variant="caption" color="error" className="shrink">
         {message}
       </Text>

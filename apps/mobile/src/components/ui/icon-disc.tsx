@@ -20,11 +20,14 @@ export function IconDisc({ icon, tone = 'info', size = 40 }: IconDiscProps): Rea
   );
 }
 
-export function SuccessDisc(): ReactNode {
+export function SuccessDisc({ size }: { size: number }): ReactNode {
   return (
-    <View className="h-20 w-20 items-center justify-center self-center rounded-full bg-success-surface">
-      <View className="h-14 w-14 items-center justify-center rounded-full bg-success">
-        <Icon name="checkmark-sharp" size={34} color="onPrimary" />
+    <View
+      className="rounded-full bg-success-surface"
+      style={{ width: size, height: size, padding: size * 0.15 }}
+    >
+      <View className="flex-1 items-center justify-center rounded-full bg-success">
+        <Icon name="checkmark-sharp" size={Math.round(size * 0.42)} color="onPrimary" />
       </View>
     </View>
   );

@@ -6,6 +6,9 @@ import { IconDisc } from './icon-disc';
 import { Text } from './text';
 import type { Tone } from './tones';
 
+// Like a tab bar, the row is pinned, so a larger caption would take the room of the content.
+const MAX_FONT_SCALE = 1.2;
+
 interface RoundActionProps extends ButtonAction {
   icon: IconName;
   tone?: Tone;
@@ -31,7 +34,7 @@ export function RoundAction({
       className={`min-w-16 max-w-full grow items-center gap-1 p-1 active:opacity-70 ${disabled ? 'opacity-40' : ''}`}
     >
       <IconDisc icon={icon} tone={tone} size={48} />
-      <Text variant="label" className="text-center">
+      <Text variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE} className="text-center">
         {label}
       </Text>
     </Pressable>

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
+import { FirstLineSlot } from './first-line-slot';
 import { Text } from './text';
 
 export type RoutePointKind = 'pickup' | 'drop';
@@ -9,7 +10,6 @@ interface RouteStop {
   label: string;
   text: string;
   note?: string;
-  onPress?: () => void;
 }
 
 interface RouteRailProps extends Record<RoutePointKind, RouteStop> {
@@ -38,23 +38,23 @@ interface RouteRailRowProps {
   compact: boolean;
 }
 
-function RouteRailRow({ kind, stop, compact }: RouteRailRowProps): ReactNode {
-  const { label, text, note, onPress } = stop;
-  const accessibilityLabel = [label, text, note].filter(Boolean).join(', ');
-  const content = (
-    <>
-      <View className="items-center gap-1">
-        <View className={`w-0.5 flex-1 ${kind === 'drop' ? 'bg-disabled' : ''}`} />
-        <RoutePointSymbol kind={kind} />
-        <View className={`w-0.5 flex-1 ${kind === 'pickup' ? 'bg-disabled' : ''}`} />
+function RouteRailRow({ kind, stop: { label, text, note }, compact }: RouteRailRowProps): ReactNode {
+  return (
+    <View accessible aria-label={[label, text, note].filter(Boolean).join(', ')} className="flex-row gap-3">
+      <View className="items-center">
+        <View className={`h-1.5 w-0.5 ${kind === 'drop' ? 'bg-disabled' : ''}`} />
+        <FirstLineSlot variant={compact ? 'body' : 'caption'}>
+          <RoutePointSymbol kind={kind} />
+        </FirstLineSlot>
+        {kind === 'pickup' && <View className="w-0.5 flex-1 bg-disabled" />}
       </View>
-      <View className="flex-1 justify-center py-1.5">
+      <View className="flex-1 py-1.5">
         {!compact && (
           <Text variant="caption" color="textMuted">
             {label}
           </Text>
         )}
-        <Text variant="bodyStrong" numberOfLines={compact ? 1 : undefined}>
+        <Text variant={compact ? 'body' : 'bodyStrong'} numberOfLines={compact ? 1 : undefined}>
           {text}
         </Text>
         {note ? (
@@ -63,20 +63,6 @@ function RouteRailRow({ kind, stop, compact }: RouteRailRowProps): ReactNode {
           </Text>
         ) : null}
       </View>
-    </>
-  );
-  return onPress ? (
-    <Pressable
-      role="button"
-      aria-label={accessibilityLabel}
-      onPress={() => onPress()}
-      className="min-h-12 flex-row gap-3 active:opacity-60"
-    >
-      {content}
-    </Pressable>
-  ) : (
-    <View accessible aria-label={accessibilityLabel} className="flex-row gap-3">
-      {content}
     </View>
   );
 }

@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { ColorToken } from '@/theme';
-import { Text } from './text';
+import { Text, type TextVariant } from './text';
 
 export interface RowTextProps {
   title: string;
@@ -12,10 +12,20 @@ export function formatRowLabel({ title, subtitle }: RowTextProps): string {
   return subtitle ? `${title}, ${subtitle}` : title;
 }
 
-export function RowText({ title, subtitle, color }: RowTextProps & { color?: ColorToken }): ReactNode {
+interface RowTextStyleProps {
+  color?: ColorToken;
+  titleVariant?: TextVariant;
+}
+
+export function RowText({
+  title,
+  subtitle,
+  color,
+  titleVariant = 'bodyStrong',
+}: RowTextProps & RowTextStyleProps): ReactNode {
   return (
     <View className="flex-1">
-      <Text variant="bodyStrong" color={color}>
+      <Text variant={titleVariant} color={color}>
         {title}
       </Text>
       {subtitle ? (

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { ButtonAction } from './button';
+import { DividedScrollView } from './divided-scroll-view';
 import { IconButton } from './icon-button';
 import { KeyboardSafeView } from './keyboard-safe-view';
 import { Text } from './text';
@@ -16,7 +17,7 @@ interface HeaderProps {
 }
 
 export interface ScreenProps extends HeaderProps {
-  /** Pinned under the header. */
+  /** Pinned under the header, from edge to edge. */
   banner?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -37,19 +38,18 @@ export function Screen({
     <KeyboardSafeView>
       <View className="flex-1 bg-surface" style={{ paddingTop: insets.top, paddingBottom: insets.bottom }}>
         <Header {...headerProps} />
-        <View className="gap-2 px-6">{banner}</View>
+        {banner}
         {scrollable ? (
-          <ScrollView
+          <DividedScrollView
             className="flex-1"
-            keyboardShouldPersistTaps="handled"
-            contentContainerClassName="grow gap-4 px-6 pb-4 pt-3"
+            contentContainerClassName={`grow gap-4 px-6 pt-3 ${footer ? 'pb-2' : 'pb-4'}`}
           >
             {children}
-          </ScrollView>
+          </DividedScrollView>
         ) : (
           <View className="flex-1">{children}</View>
         )}
-        {footer && <View className="gap-2 px-6 pb-3 pt-2">{footer}</View>}
+        {footer && <View className="gap-2 px-6 py-3">{footer}</View>}
       </View>
     </KeyboardSafeView>
   );

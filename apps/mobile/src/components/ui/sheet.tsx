@@ -1,18 +1,27 @@
 import type { ReactNode } from 'react';
-import { type DimensionValue, ScrollView, View } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_SHADOW } from '@/theme';
+import { DividedScrollView } from './divided-scroll-view';
 
 export interface SheetProps {
   /** Pinned under the scrolling body. */
   footer?: ReactNode;
+  /** A change returns the body to its top. */
+  bodyKey?: string;
   maxHeight?: DimensionValue;
   onHeightChange?: (height: number) => void;
   children: ReactNode;
 }
 
 /** A bottom panel as tall as its content, up to `maxHeight`. Its parent aligns it with `justify-end`. */
-export function Sheet({ footer, maxHeight = '70%', onHeightChange, children }: SheetProps): ReactNode {
+export function Sheet({
+  footer,
+  bodyKey,
+  maxHeight = '70%',
+  onHeightChange,
+  children,
+}: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
   return (
     <View
@@ -21,16 +30,16 @@ export function Sheet({ footer, maxHeight = '70%', onHeightChange, children }: S
       onLayout={(event) => onHeightChange?.(Math.round(event.nativeEvent.layout.height))}
     >
       <View className="my-2.5 h-1 w-10 self-center rounded-full bg-disabled" />
-      <ScrollView
+      <DividedScrollView
+        key={bodyKey}
         className="shrink grow-0"
-        contentContainerClassName="gap-3 px-5 pb-3"
-        keyboardShouldPersistTaps="handled"
+        contentContainerClassName={`gap-3 px-5 ${footer ? 'pb-1' : 'pb-3'}`}
         alwaysBounceVertical={false}
         persistentScrollbar
       >
         {children}
-      </ScrollView>
-      {footer && <View className="gap-2 px-5 pb-3 pt-1">{footer}</View>}
+      </DividedScrollView>
+      {footer && <View className="gap-2 px-5 pb-3 pt-2.5">{footer}</View>}
     </View>
   );
 }

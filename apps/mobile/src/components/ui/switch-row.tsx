@@ -9,6 +9,8 @@ interface SwitchRowProps extends RowTextProps {
   value: boolean;
   onValueChange: (value: boolean) => void;
   icon?: IconName;
+  /** For the main action of a screen. */
+  emphasized?: boolean;
   loading?: boolean;
   disabled?: boolean;
 }
@@ -20,6 +22,7 @@ export function SwitchRow({
   value,
   onValueChange,
   icon,
+  emphasized = false,
   loading = false,
   disabled = false,
 }: SwitchRowProps): ReactNode {
@@ -36,7 +39,7 @@ export function SwitchRow({
       className="min-h-14 flex-row items-center gap-3 py-2 active:opacity-70"
     >
       {icon && <IconDisc icon={icon} />}
-      <RowText title={title} subtitle={subtitle} />
+      <RowText title={title} subtitle={subtitle} titleVariant={emphasized ? 'subtitle' : 'bodyStrong'} />
       <View
         className={`h-8 w-14 justify-center rounded-full px-1 ${trackClassName} ${disabled ? 'opacity-40' : ''}`}
       >

@@ -11,6 +11,8 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
   label: string;
   /** Leaves `label` to screen readers, for a search field whose placeholder says the same. */
   hideLabel?: boolean;
+  /** For an amount that is the form's only field. */
+  emphasized?: boolean;
   prefix?: string;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -23,6 +25,7 @@ export interface TextFieldProps extends Omit<TextInputProps, 'className' | 'styl
 export function TextField({
   label,
   hideLabel = false,
+  emphasized = false,
   prefix,
   leading,
   trailing,
@@ -51,7 +54,7 @@ export function TextField({
         {leading && <View className="pl-3.5">{leading}</View>}
         {prefix !== undefined && (
           <View className="border-r border-disabled px-3.5">
-            <Text variant="subtitle" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <Text variant={emphasized ? 'title' : 'subtitle'} maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {prefix}
             </Text>
           </View>
@@ -63,7 +66,7 @@ export function TextField({
           placeholderTextColor={colors.textMuted}
           cursorColor={colors.primary}
           textAlignVertical={inputProps.multiline ? 'top' : 'center'}
-          className={`min-w-0 flex-1 px-3.5 py-3 text-input ${inputProps.multiline ? 'min-h-24' : 'min-h-[53px]'} ${isReadOnly ? 'text-text-muted' : 'text-text'}`}
+          className={`min-w-0 flex-1 px-3.5 py-3 ${emphasized ? 'text-[22px] font-bold' : 'text-input'} ${inputProps.multiline ? 'min-h-24' : 'min-h-[53px]'} ${isReadOnly ? 'text-text-muted' : 'text-text'}`}
           onFocus={(event) => {
             setIsFocused(true);
             onFocus?.(event);

@@ -17,9 +17,21 @@ const VARIANTS = {
 
 export type TextVariant = keyof typeof VARIANTS;
 
+// Tamil letters are much wider than the other scripts', so a Tamil heading is set one step smaller.
+const TAMIL_LETTER = /[\u0B85-\u0BB9]/;
+const TAMIL_HEADING_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
+  display: 'headline',
+  title: 'subtitle',
+};
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorToken;
+}
+
+function selectVariant(variant: TextVariant, { role, children }: NativeTextProps): TextVariant {
+  const isTamilHeading = role === 'heading' && typeof children === 'string' && TAMIL_LETTER.test(children);
+  return isTamilHeading ? (TAMIL_HEADING_VARIANTS[variant] ?? variant) : variant;
 }
 
 export function Text({
@@ -30,10 +42,11 @@ export function Text({
   ...textProps
 }: TextProps): ReactNode {
   const colors = useThemeColors();
+  const appearance = VARIANTS[selectVariant(variant, textProps)];
   return (
     <NativeText
-      className={`${VARIANTS[variant].className} ${className}`}
-      maxFontSizeMultiplier={VARIANTS[variant].maxFontScale}
+      className={`${appearance.className} ${className}`}
+      maxFontSizeMultiplier={appearance.maxFontScale}
       style={[{ color: colors[color] }, style]}
       {...textProps}
     />

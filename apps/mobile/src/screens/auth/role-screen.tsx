@@ -48,6 +48,7 @@ export function RoleScreen(): ReactNode {
         <Text variant="label" color="textMuted">
           {t('auth.role.question')}
         </Text>
+        {wasSubmitted && selectedRole === null && <FieldError message={t('auth.role.required')} />}
         {ROLES.map((role) => (
           <RadioRow
             key={role}
@@ -59,13 +60,9 @@ export function RoleScreen(): ReactNode {
             onPress={() => setSelectedRole(role)}
           />
         ))}
-        {wasSubmitted && selectedRole === null ? (
-          <FieldError message={t('auth.role.required')} />
-        ) : (
-          <Text variant="caption" color="textMuted">
-            {t('auth.role.permanence')}
-          </Text>
-        )}
+        <Text variant="caption" color="textMuted">
+          {t('auth.role.permanence')}
+        </Text>
       </View>
       {isSignOutDialogOpen && <SignOutDialog onClose={() => setIsSignOutDialogOpen(false)} />}
     </Screen>

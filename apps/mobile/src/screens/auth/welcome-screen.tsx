@@ -4,19 +4,20 @@ import { View } from 'react-native';
 import { AppScreen } from '@/components/app-screen';
 import { WelcomeIllustration } from '@/components/artwork';
 import { LanguagePicker } from '@/components/language-picker';
-import { Button, Text } from '@/components/ui';
+import { Button, Text, useHasLargeText } from '@/components/ui';
 import type { AuthScreenProps } from '@/navigation/auth-routes';
 import { AuthHeading } from './auth-heading';
 
 export function WelcomeScreen({ navigation }: AuthScreenProps<'Welcome'>): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
   return (
     <AppScreen
       hasBackButton={false}
       footer={<Button label={t('common.continue')} onPress={() => navigation.navigate('Phone')} />}
     >
       <View className="grow justify-center gap-4">
-        <WelcomeIllustration />
+        {!hasLargeText && <WelcomeIllustration />}
         <AuthHeading title={t('common.appName')} instruction={t('auth.welcome.tagline')} />
       </View>
       <View className="gap-2">

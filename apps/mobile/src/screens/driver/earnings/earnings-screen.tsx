@@ -16,12 +16,20 @@ export function EarningsScreen(): ReactNode {
   // No event reports a settlement or a new day, and the drawer keeps this screen mounted.
   useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
 
+  if (!earnings) {
+    return (
+      <AppScreen title={t('driver.earnings.title')}>
+        <QueryStatus fillsScreen query={earningsQuery} />
+      </AppScreen>
+    );
+  }
+
   const header = (
     <>
       <QueryStatus query={earningsQuery} />
-      {earnings && <WeekChart days={earnings.days} fetchedAtMs={dataUpdatedAt} />}
-      {earnings && <TipBalanceCard earnings={earnings} />}
-      <Text role="heading" variant="subtitle" className="pt-2">
+      <WeekChart days={earnings.days} fetchedAtMs={dataUpdatedAt} />
+      <TipBalanceCard earnings={earnings} />
+      <Text role="heading" variant="subtitle" className="-mb-3 pt-2">
         {t('driver.earnings.trips')}
       </Text>
     </>

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { TripRoute } from '@/components/trip';
-import { Button, Card, CountdownDisc, Text } from '@/components/ui';
+import { Button, CountdownDisc, Text } from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
 import { formatDistance } from '@/lib/format';
 import type { PendingHail } from '@/services/driver/hail-service';
@@ -29,7 +29,7 @@ export function HailCard({
 }: HailCardProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Card>
+    <View className="gap-2 py-1">
       <View className="flex-row items-center gap-3">
         <View accessible className="flex-1">
           <Text variant="title">
@@ -58,7 +58,7 @@ export function HailCard({
           onPress={onAccept}
         />
       </View>
-    </Card>
+    </View>
   );
 }
 

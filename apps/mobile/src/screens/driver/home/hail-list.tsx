@@ -1,10 +1,10 @@
 import { useIsFocused } from '@react-navigation/native';
 import { useMutation } from '@tanstack/react-query';
-import type { ReactNode } from 'react';
+import { Fragment, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import { RequestError } from '@/components/request-error';
-import { Badge, Banner, useAnnouncement } from '@/components/ui';
+import { Divider, MapNotice, useAnnouncement, useHasLargeText } from '@/components/ui';
 import { useIsOffline } from '@/hooks/use-connectivity';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useDriverServices } from '@/hooks/use-services';
@@ -22,18 +22,17 @@ function useHailNotice(): HailNotice | null {
   return useStore(useDriverServices().hailService.store, (state) => state.notice);
 }
 
-export function HailNoticeBanner(): ReactNode {
+/** Says why a card has gone, or else how many there are, since some may be scrolled out of view. */
+export function HailStatusNotice({ hailCount }: { hailCount: number }): ReactNode {
   const { t } = useTranslation();
   const notice = useHailNotice();
-  return notice && <Banner tone="warning" icon="information-circle" message={t(NOTICE_TEXT_KEYS[notice])} />;
-}
+  const countText = t('driver.hail.count', { count: hailCount });
+  // A single hail has no notice to announce it.
+  useAnnouncement(hailCount === 1 ? countText : null);
 
-/** Tells of the cards that may be scrolled out of view. */
-export function HailCountBadge({ count }: { count: number }): ReactNode {
-  const { t } = useTranslation();
-  const label = t('driver.hail.count', { count });
-  useAnnouncement(label);
-  return count > 1 && <Badge tone="success" icon="notifications" label={label} />;
+  if (notice)
+    return <MapNotice tone="warning" icon="information-circle" message={t(NOTICE_TEXT_KEYS[notice])} />;
+  return hailCount > 1 && <MapNotice tone="success" icon="notifications" message={countText} />;
 }
 
 export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
@@ -41,7 +40,8 @@ export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
   const acceptHail = useMutation({ mutationFn: (hailId: string) => hailService.acceptHail(hailId) });
   const isOffline = useIsOffline();
   const isFocused = useIsFocused();
-  const isCompact = !useIsTallWindow() && hails.length > 1;
+  const isTallWindow = useIsTallWindow();
+  const isCompact = useHasLargeText() || (!isTallWindow && hails.length > 1);
   const notice = useHailNotice();
   // The sheet grows from the bottom, so any card or banner that comes or goes can move every card.
   const hasJustMoved = useTapGuard(
@@ -51,17 +51,19 @@ export function HailList({ hails }: { hails: PendingHail[] }): ReactNode {
   return (
     <>
       <RequestError error={acceptHail.error} />
-      {hails.map((hail) => (
-        <HailCard
-          key={hail.id}
-          hail={hail}
-          isAccepting={acceptHail.isPending && acceptHail.variables === hail.id}
-          isDisabled={hasJustMoved || acceptHail.isPending}
-          isOffline={isOffline}
-          isCompact={isCompact}
-          onAccept={() => acceptHail.mutate(hail.id)}
-          onIgnore={() => hailService.ignoreHail(hail.id)}
-        />
+      {hails.map((hail, index) => (
+        <Fragment key={hail.id}>
+          {index > 0 && <Divider />}
+          <HailCard
+            hail={hail}
+            isAccepting={acceptHail.isPending && acceptHail.variables === hail.id}
+            isDisabled={hasJustMoved || acceptHail.isPending}
+            isOffline={isOffline}
+            isCompact={isCompact}
+            onAccept={() => acceptHail.mutate(hail.id)}
+            onIgnore={() => hailService.ignoreHail(hail.id)}
+          />
+        </Fragment>
       ))}
     </>
   );

@@ -13,7 +13,7 @@ import { useDriverProfileQuery } from '@/queries/driver-profile';
 import { CommandStatus } from '../command-status';
 import { DeviceProblemBanner } from '../device-problem-banner';
 import { getProfileState, VerificationBanner } from '../verification-banner';
-import { HailCountBadge, HailList, HailNoticeBanner } from './hail-list';
+import { HailList, HailStatusNotice } from './hail-list';
 import { OnlineSwitch } from './online-switch';
 import { TodayTotals } from './today-totals';
 
@@ -24,26 +24,24 @@ export function HomeScreen(): ReactNode {
   const profileQuery = useDriverProfileQuery();
   const profile = profileQuery.data;
   const hails = usePendingHails();
-  const [firstHail] = hails;
+  // Several cards leave too little of the map for a route.
+  const mappedHail = hails.length === 1 ? hails[0] : undefined;
 
-  const hailRoute = firstHail ? [firstHail.pickup, firstHail.drop] : [];
+  const hailRoute = mappedHail ? [mappedHail.pickup, mappedHail.drop] : [];
   const map: MapContent = {
     accessibilityLabel: t('driver.map.label'),
     focusPoints: hailRoute,
     route: hailRoute,
-    pickup: firstHail?.pickup,
-    drop: firstHail?.drop,
+    pickup: mappedHail?.pickup,
+    drop: mappedHail?.drop,
     driver: { mode: profile?.mode ?? 'auto', positionSource },
   };
 
-  if (firstHail) {
+  const notices = <HailStatusNotice hailCount={hails.length} />;
+
+  if (hails.length > 0) {
     return (
-      <MapScreen
-        map={map}
-        topCenter={<HailCountBadge count={hails.length} />}
-        banner={<HailNoticeBanner />}
-        sheetMaxHeight="88%"
-      >
+      <MapScreen map={map} notices={notices} sheetMaxHeight="88%">
         <HailList hails={hails} />
       </MapScreen>
     );
@@ -51,8 +49,9 @@ export function HomeScreen(): ReactNode {
   return (
     <MapScreen
       map={map}
-      banner={<HailNoticeBanner />}
+      notices={notices}
       locate={canLocate ? { label: t('driver.map.locate') } : undefined}
+      sheetMaxHeight="88%"
       footer={profile !== undefined && <OnlineSwitch profile={profile} />}
     >
       <QueryStatus query={profileQuery} />

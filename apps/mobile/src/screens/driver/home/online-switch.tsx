@@ -53,6 +53,7 @@ export function OnlineSwitch({ profile }: { profile: DriverProfile | null }): Re
       <RequestError error={requestError ?? goOnline.error} />
       <View className={`rounded-card border-[1.5px] px-4 py-1.5 ${frameClassName}`}>
         <SwitchRow
+          emphasized
           title={t(`driver.online.${state}.title`)}
           subtitle={isBlocked ? undefined : t(`driver.online.${state}.subtitle`)}
           value={isOnline}

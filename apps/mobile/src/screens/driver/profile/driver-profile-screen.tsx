@@ -1,10 +1,11 @@
 import { isActiveStatus, type DriverProfile } from '@tipahiya/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Keyboard, View } from 'react-native';
+import { Keyboard } from 'react-native';
 import { AppScreen } from '@/components/app-screen';
+import { RatingAverage } from '@/components/rating-average';
 import { QueryStatus, RequestError } from '@/components/request-error';
-import { Button, ConfirmDialog, FieldError, Icon, Text } from '@/components/ui';
+import { Button, ConfirmDialog, FieldError, Text } from '@/components/ui';
 import { useDriverTrip } from '@/hooks/use-driver-state';
 import { useDependencies, useDriverServices } from '@/hooks/use-services';
 import { useDriverNavigation } from '@/navigation/driver-routes';
@@ -86,7 +87,7 @@ function ProfileFormScreen({ profile, onReset }: ProfileFormScreenProps): ReactN
   return (
     <AppScreen
       title={t('driver.profile.title')}
-      headerRight={<RatingAverage profile={profile} />}
+      headerRight={profile?.ratingCount ? <RatingAverage ratingAvg={profile.ratingAvg} /> : null}
       footer={footer}
     >
       {state !== 'incomplete' && <VerificationBanner profile={profile} />}
@@ -108,21 +109,5 @@ function ProfileFormScreen({ profile, onReset }: ProfileFormScreenProps): ReactN
         />
       )}
     </AppScreen>
-  );
-}
-
-function RatingAverage({ profile }: { profile: DriverProfile | null }): ReactNode {
-  const { t } = useTranslation();
-  if (!profile?.ratingCount) return null;
-  const stars = profile.ratingAvg.toFixed(1);
-  return (
-    <View
-      accessible
-      aria-label={t('common.completedTrips.rating', { stars })}
-      className="flex-row items-center gap-1 pr-1"
-    >
-      <Icon name="star" size={18} color="star" />
-      <Text variant="subtitle">{stars}</Text>
-    </View>
   );
 }

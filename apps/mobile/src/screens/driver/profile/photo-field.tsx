@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RequestError } from '@/components/request-error';
-import { Avatar, Banner, Chip, FieldError, Text } from '@/components/ui';
+import { Avatar, Banner, Chip, FieldError, Text, useHasLargeText } from '@/components/ui';
 import type { PhotoSource } from '@/device/external-apps';
 import { usePhotoUri } from '@/hooks/use-photo-uri';
 import { useDependencies } from '@/hooks/use-services';
@@ -23,6 +23,7 @@ interface PhotoFieldProps {
 export function PhotoField({ form, savedPhotoUrl, isLocked }: PhotoFieldProps): ReactNode {
   const { t } = useTranslation();
   const { photoPicker, linking, crashReporter } = useDependencies();
+  const isStacked = useHasLargeText();
   const savedPhotoUri = usePhotoUri(savedPhotoUrl);
   const photoUri = form.photoBase64 ? `data:image/jpeg;base64,${form.photoBase64}` : savedPhotoUri;
   const pickPhoto = useMutation({
@@ -38,9 +39,9 @@ export function PhotoField({ form, savedPhotoUrl, isLocked }: PhotoFieldProps): 
 
   return (
     <View className="gap-2">
-      <View className="flex-row items-center gap-4">
+      <View className={`items-center gap-4 ${isStacked ? '' : 'flex-row'}`}>
         <Avatar name="" size={96} photoUrl={photoUri} accessibilityLabel={t('driver.profile.photo')} />
-        <View className="flex-1">
+        <View className={isStacked ? 'self-stretch' : 'flex-1'}>
           {PHOTO_SOURCES.map(({ source, icon }) => (
             <Chip
               key={source}

@@ -54,6 +54,7 @@ export function FareDialog({ visible, onConfirm, onClose }: FareDialogProps): Re
       <TextField
         autoFocus
         hideLabel
+        emphasized
         prefix="₹"
         label={t('driver.fare.label')}
         hint={t('driver.fare.hint')}

@@ -2,7 +2,7 @@ import type { Coordinates, Trip } from '@tipahiya/shared';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { EmergencyButton, QuickMessageButton } from '@/components/trip';
+import { CancelTripButton, EmergencyButton, QuickMessageButton } from '@/components/trip';
 import { Banner, RoundAction } from '@/components/ui';
 import { useDependencies, useDriverServices } from '@/hooks/use-services';
 
@@ -22,6 +22,7 @@ export function TripActions({ trip, destination }: { trip: Trip; destination: Co
       <View className="flex-row flex-wrap">
         <RoundAction icon="navigate" label={t('driver.trip.navigate')} onPress={openNavigation} />
         <QuickMessageButton trip={trip} />
+        <CancelTripButton isRound trip={trip} />
         <EmergencyButton trip={trip} getVehiclePosition={positionSource.getSnapshot} />
       </View>
       {isMapsAppMissing && <Banner tone="error" message={t('driver.trip.noMapsApp')} />}

@@ -2,7 +2,6 @@ import {
   calculateDistanceKm,
   calculateTip,
   calculateTrackDistanceKm,
-  estimateArrivalMinutes,
   roundDistanceKm,
   type Address,
   type Coordinates,
@@ -13,10 +12,11 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { StatusHeading } from '@/components/status-heading';
-import { Badge, Card, RoutePointSymbol, Text, type RoutePointKind } from '@/components/ui';
+import { ArrivalEstimate } from '@/components/trip';
+import { Badge, Card, FirstLineSlot, RoutePointSymbol, Text, type RoutePointKind } from '@/components/ui';
 import { useOwnVehiclePosition } from '@/hooks/use-driver-state';
 import { useDriverServices } from '@/hooks/use-services';
-import { formatBilledDistance, formatDistance, formatRupees } from '@/lib/format';
+import { formatBilledDistance, formatRupees } from '@/lib/format';
 import { selectTripFixes } from '@/services/driver/track-recorder';
 import { StatRow } from '../stat-row';
 import type { DrivingStatus } from './next-step-button';
@@ -55,13 +55,11 @@ function RemainingDistance({ destination }: { destination: Coordinates }): React
   const position = useOwnVehiclePosition();
   if (position === null) return null;
   const distanceKm = calculateDistanceKm(position, destination);
-  if (distanceKm < REACHED_DISTANCE_KM) return <Text color="success">{t('driver.trip.reached')}</Text>;
+  if (distanceKm >= REACHED_DISTANCE_KM)
+    return <ArrivalEstimate textKey="driver.trip.remaining" distanceKm={distanceKm} />;
   return (
-    <Text color="textMuted">
-      {t('driver.trip.remaining', {
-        distance: formatDistance(t, distanceKm),
-        minutes: estimateArrivalMinutes(distanceKm),
-      })}
+    <Text variant="bodyStrong" color="success">
+      {t('driver.trip.reached')}
     </Text>
   );
 }
@@ -71,9 +69,9 @@ export function DestinationAddress({ kind, address }: { kind: RoutePointKind; ad
   const label = [t(`common.${kind}`), address.text, address.note].filter(Boolean).join(', ');
   return (
     <View accessible aria-label={label} className="flex-row gap-3">
-      <View className="pt-1.5">
+      <FirstLineSlot variant="subtitle">
         <RoutePointSymbol kind={kind} />
-      </View>
+      </FirstLineSlot>
       <View className="flex-1">
         <Text variant="subtitle">{address.text}</Text>
         {address.note ? <Text color="textMuted">{address.note}</Text> : null}

@@ -1,11 +1,11 @@
-import { calculateTotalAmount, type Trip } from '@tipahiya/shared';
+import type { Trip } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { AppScreen } from '@/components/app-screen';
 import { StatusHeading } from '@/components/status-heading';
-import { PaymentBreakdown, TripRoute } from '@/components/trip';
-import { Banner, Button, Card, IconDisc, SuccessDisc, Text } from '@/components/ui';
+import { AmountDue, PaymentBreakdown, TripRoute } from '@/components/trip';
+import { Banner, Button, Card, IconDisc, useAnnouncement } from '@/components/ui';
 import { usePendingHails } from '@/hooks/use-driver-state';
 import { useDriverServices } from '@/hooks/use-services';
 import { useTapGuard } from '@/hooks/use-tap-guard';
@@ -44,19 +44,12 @@ export function CollectScreen({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { fare, tip } = trip;
   if (fare === null || tip === null) throw new Error(`completed trip ${trip.id} has no fare or no tip`);
+  const instruction = t('driver.collect', { fare: formatRupees(fare), tip: formatRupees(tip) });
+  useAnnouncement(instruction);
 
   return (
     <TripEndScreen tripId={trip.id}>
-      <SuccessDisc />
-      <View>
-        <Text variant="amount" className="text-center">
-          {formatRupees(calculateTotalAmount(fare, tip))}
-        </Text>
-        <StatusHeading
-          className="text-center"
-          text={t('driver.collect', { fare: formatRupees(fare), tip: formatRupees(tip) })}
-        />
-      </View>
+      <AmountDue trip={trip} instruction={instruction} />
       <PaymentBreakdown trip={trip} />
     </TripEndScreen>
   );

@@ -1,10 +1,9 @@
 import type { Trip } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReconnectingLabel } from '@/components/connection-status';
 import type { MapContent } from '@/components/map';
 import { MapScreen } from '@/components/map-screen';
-import { CancelTripButton, LatestMessage, TripRoute } from '@/components/trip';
+import { LatestMessage, TripRoute } from '@/components/trip';
 import { Banner, type RoutePointKind } from '@/components/ui';
 import { useDriverServices } from '@/hooks/use-services';
 import { usePickupRouteQuery } from '@/queries/pickup-route';
@@ -41,10 +40,16 @@ export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus
   return (
     <MapScreen
       map={map}
-      topCenter={<ReconnectingLabel />}
+      isOnTrip
       locate={{ label: t('driver.map.locate') }}
       sheetMaxHeight="78%"
-      footer={<NextStepButton status={status} />}
+      sheetBodyKey={status}
+      footer={
+        <>
+          <TripActions trip={trip} destination={destination} />
+          <NextStepButton status={status} />
+        </>
+      }
     >
       <TripHeading trip={trip} status={status} destination={destination} />
       {isCancelled && (
@@ -62,10 +67,8 @@ export function TripScreen({ trip, status }: { trip: Trip; status: DrivingStatus
       ) : (
         <DestinationAddress kind={destinationKind} address={destination} />
       )}
-      <TripActions trip={trip} destination={destination} />
       {status === 'in_progress' && <RunningTotals trip={trip} />}
       <CommandStatus />
-      <CancelTripButton trip={trip} />
     </MapScreen>
   );
 }

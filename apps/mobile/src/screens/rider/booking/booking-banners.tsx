@@ -2,12 +2,12 @@ import { SECOND_MS } from '@tipahiya/shared';
 import { useEffect, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
-import { Banner } from '@/components/ui';
+import { Banner, MapNotice } from '@/components/ui';
 import { useRiderServices } from '@/hooks/use-services';
 
 const CONFIRMATION_DURATION_MS = 3 * SECOND_MS;
 
-export function ConfirmationBanner(): ReactNode {
+export function ConfirmationNotice(): ReactNode {
   const { confirmationStore } = useRiderServices();
   const message = useStore(confirmationStore);
 
@@ -21,7 +21,7 @@ export function ConfirmationBanner(): ReactNode {
     };
   }, [confirmationStore, message]);
 
-  return message !== null && <Banner tone="success" message={message} />;
+  return message !== null && <MapNotice tone="success" icon="checkmark-circle" message={message} />;
 }
 
 /** Says why the phone has no position, and offers the remedy. */

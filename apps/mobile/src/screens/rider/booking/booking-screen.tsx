@@ -14,7 +14,7 @@ import { useDependencies, useRiderServices } from '@/hooks/use-services';
 import { useMeterTariffsQuery, useTipRatesQuery } from '@/queries/pricing';
 import { INITIAL_ROUTE_DRAFT, moveRoutePoint } from '@/stores/route-draft-store';
 import { SaveFavouriteButton } from '../favourites/save-favourite-button';
-import { ConfirmationBanner, LocationBanner } from './booking-banners';
+import { ConfirmationNotice, LocationBanner } from './booking-banners';
 import { DestinationSheet } from './destination-sheet';
 import { ModePicker, ModePickerFooter } from './mode-picker';
 
@@ -73,16 +73,12 @@ export function BookingScreen(): ReactNode {
       map={map}
       onBack={closePicker}
       topRight={<SaveFavouriteButton route={route} />}
-      banner={
-        <>
-          <ConfirmationBanner />
-          {!route.pickup && !isPickerOpen && <LocationBanner />}
-        </>
-      }
+      notices={<ConfirmationNotice />}
       locate={isPickerOpen ? undefined : { label: t('rider.myLocation'), onPress: movePickupToOwnLocation }}
       sheetMaxHeight={isPickerOpen ? '88%' : '55%'}
       footer={isPickerOpen && <ModePickerFooter route={route} tipRates={tipRates} />}
     >
+      {!route.pickup && !isPickerOpen && <LocationBanner />}
       {isPickerOpen ? (
         <ModePicker route={route} tipRates={tipRates} meterTariffs={meterTariffs} />
       ) : (

@@ -12,6 +12,9 @@ import { RecentDestinationRow } from '../address/recent-destination-row';
 import { getFavouriteIcon, getFavouritePoints } from '../favourites/favourite-properties';
 import { RoutePointRow } from './route-point-row';
 
+// A longer prompt is set smaller, to stay on one line.
+const LONG_PROMPT_LENGTH = 12;
+
 function FavouriteChips(): ReactNode {
   const { routeDraftStore } = useRiderServices();
   const { data } = useFavouritesQuery();
@@ -41,6 +44,7 @@ export function DestinationSheet({ pickup }: { pickup: LabelledPoint | null }): 
   const { t } = useTranslation();
   const navigation = useNavigation<RideNavigation>();
   const { routeDraftStore } = useRiderServices();
+  const prompt = t('rider.home.whereTo');
   const recentCount = useIsTallWindow() ? 3 : 2;
   const recentDestinations = useRecentDestinations().slice(0, recentCount);
 
@@ -49,13 +53,13 @@ export function DestinationSheet({ pickup }: { pickup: LabelledPoint | null }): 
       <RoutePointRow kind="pickup" point={pickup} />
       <Pressable
         role="button"
-        aria-label={t('rider.home.whereTo')}
+        aria-label={prompt}
         onPress={() => navigation.navigate('AddressSearch', { kind: 'drop' })}
         className="mb-2 min-h-14 flex-row items-center gap-3 rounded-control border-[1.5px] border-primary bg-primary-surface px-4 py-2 active:opacity-70"
       >
         <Icon name="search" color="primary" />
-        <Text variant="title" className="flex-1">
-          {t('rider.home.whereTo')}
+        <Text variant={prompt.length > LONG_PROMPT_LENGTH ? 'subtitle' : 'title'} className="flex-1">
+          {prompt}
         </Text>
       </Pressable>
       <FavouriteChips />

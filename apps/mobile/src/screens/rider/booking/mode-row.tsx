@@ -8,6 +8,8 @@ import { RadioRow, Text } from '@/components/ui';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { formatRatePerKm, formatRupees } from '@/lib/format';
 
+const LINE_CLASS_NAME = 'flex-row flex-wrap justify-between gap-x-2';
+
 interface ModeRowProps {
   mode: Mode;
   ratePerKm: string;
@@ -46,7 +48,7 @@ export function ModeRow({
   return (
     <RadioRow
       title={name}
-      subtitle={fare}
+
       selected={selected}
       onPress={onPress}
       accessibilityLabel={[name, fare, tip, rate].join(', ')}
@@ -55,16 +57,25 @@ export function ModeRow({
           <VehicleSideView mode={mode} width={isFullHeight ? 72 : 52} />
         </View>
       }
-      trailing={
-        <View className="max-w-[45%] items-end">
-          <Text variant="bodyStrong" className="text-right">
+    >
+      <View className="flex-1">
+        <View className={LINE_CLASS_NAME}>
+          <Text variant="bodyStrong" className="max-w-full">
+            {name}
+          </Text>
+          <Text variant="bodyStrong" className="max-w-full">
             {tip}
+          </Text>
+        </View>
+        <View className={LINE_CLASS_NAME}>
+          <Text variant="caption" className="max-w-full">
+            {fare}
           </Text>
           <Text variant="caption" color="textMuted">
             {rate}
           </Text>
         </View>
-      }
-    />
+      </View>
+    </RadioRow>
   );
 }

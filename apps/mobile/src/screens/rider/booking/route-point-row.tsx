@@ -3,7 +3,14 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Pressable, View } from 'react-native';
 import { useStore } from 'zustand';
-import { Button, RoutePointSymbol, Text, type RoutePointKind } from '@/components/ui';
+import {
+  Button,
+  IconButton,
+  RoutePointSymbol,
+  Text,
+  useHasLargeText,
+  type RoutePointKind,
+} from '@/components/ui';
 import type { LabelledPoint } from '@/hooks/use-route-draft';
 import { useRiderServices } from '@/hooks/use-services';
 import type { RideNavigation } from '@/navigation/rider-routes';
@@ -21,9 +28,12 @@ export function RoutePointRow({ kind, point }: RoutePointRowProps): ReactNode {
   const placeholder = status === 'locating' ? t('rider.home.locating') : t(`rider.points.set.${kind}`);
   const text = point?.displayText ?? placeholder;
   const note = point?.address.note;
+  const hasLargeText = useHasLargeText();
+  const pinLabel = t(`rider.points.${point ? 'adjustLabel' : 'mapLabel'}.${kind}`);
+  const openPinScreen = (): void => navigation.navigate('Pin', { kind });
 
   return (
-    <View className="flex-row items-center">
+    <View className="-mr-3 flex-row items-center">
       <Pressable
         role="button"
         aria-label={[t(`common.${kind}`), text, note].filter(Boolean).join(', ')}
@@ -42,14 +52,18 @@ export function RoutePointRow({ kind, point }: RoutePointRowProps): ReactNode {
           ) : null}
         </View>
       </Pressable>
-      <Button
-        variant="text"
-        size="compact"
-        className="-mr-3 max-w-[45%]"
-        label={point ? t('rider.points.adjust') : t('rider.map')}
-        accessibilityLabel={t(`rider.points.${point ? 'adjustLabel' : 'mapLabel'}.${kind}`)}
-        onPress={() => navigation.navigate('Pin', { kind })}
-      />
+      {hasLargeText ? (
+        <IconButton icon="map-outline" color="primary" label={pinLabel} onPress={openPinScreen} />
+      ) : (
+        <Button
+          variant="text"
+          size="compact"
+          className="max-w-[45%]"
+          label={point ? t('rider.points.adjust') : t('rider.map')}
+          accessibilityLabel={pinLabel}
+          onPress={openPinScreen}
+        />
+      )}
     </View>
   );
 }

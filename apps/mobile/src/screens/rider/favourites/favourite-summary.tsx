@@ -11,9 +11,7 @@ export function FavouriteSummary({ content }: { content: FavouriteContent }): Re
   if ('pickup' in content) return <TripRoute compact route={content} />;
   return (
     <View className="py-1.5">
-      <Text variant="bodyStrong" numberOfLines={2}>
-        {content.text}
-      </Text>
+      <Text numberOfLines={2}>{content.text}</Text>
       {content.note ? (
         <Text variant="caption" color="textMuted">
           {content.note}

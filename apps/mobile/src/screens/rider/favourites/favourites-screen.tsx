@@ -43,7 +43,7 @@ export function FavouritesScreen(): ReactNode {
 
   return (
     <AppScreen title={t('rider.favourites.title')} footer={addButton}>
-      <QueryStatus query={favourites} />
+      <QueryStatus fillsScreen query={favourites} />
       {routes?.length === 0 && addresses?.length === 0 && (
         <EmptyState
           illustration="favourites"

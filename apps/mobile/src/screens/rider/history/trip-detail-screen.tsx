@@ -16,6 +16,9 @@ import { CallDriverButton } from '../trip/call-driver-button';
 import { DriverCard } from '../trip/driver-card';
 import { RatingCard } from './rating-card';
 
+// A pin extends upwards from its point.
+const MAP_PADDING = { top: 24, bottom: 0 };
+
 function RebookButtons({ trip: { mode, pickup, drop } }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { canBook, openBooking } = useBookingShortcut();
@@ -46,6 +49,7 @@ function RouteMap({ trip: { pickup, drop } }: { trip: Trip }): ReactNode {
     <View className="h-44 overflow-hidden rounded-card">
       <MapView
         isStatic
+        padding={MAP_PADDING}
         accessibilityLabel={t('rider.map')}
         pickup={pickup}
         drop={drop}

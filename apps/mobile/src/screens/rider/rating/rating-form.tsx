@@ -1,10 +1,10 @@
 import { countCodePoints, MAX_COMMENT_LENGTH, parseComment, type Trip } from '@tipahiya/shared';
 import { useRef, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, View, type TextInput } from 'react-native';
+import { View, type ScrollView, type TextInput } from 'react-native';
 import { AppScreen } from '@/components/app-screen';
 import { RequestError } from '@/components/request-error';
-import { Button, StarRatingInput, Text, TextField } from '@/components/ui';
+import { Button, DividedScrollView, StarRatingInput, Text, TextField } from '@/components/ui';
 import { useParsedField } from '@/hooks/use-parsed-field';
 import { useDependencies } from '@/hooks/use-services';
 import { useRateTripMutation } from '@/queries/ratings';
@@ -82,9 +82,8 @@ export function RatingForm({ trip, onRated, onSkip }: RatingFormProps): ReactNod
         </>
       }
     >
-      <ScrollView
+      <DividedScrollView
         ref={scrollViewRef}
-        keyboardShouldPersistTaps="handled"
         contentContainerClassName="gap-4 px-6 py-3"
         onLayout={keepCommentVisible}
       >
@@ -104,7 +103,7 @@ export function RatingForm({ trip, onRated, onSkip }: RatingFormProps): ReactNod
           error={commentField.refusalReason && t(`errors.input.comment.${commentField.refusalReason}`)}
           counter={{ length: countCodePoints(commentField.text), maxLength: MAX_COMMENT_LENGTH }}
         />
-      </ScrollView>
+      </DividedScrollView>
       <DiscardGuard hasUnsavedText={commentField.text.trim() !== ''} />
     </AppScreen>
   );

@@ -10,7 +10,7 @@ import {
   QuickMessageButton,
   TripRoute,
 } from '@/components/trip';
-import { Divider, FieldError, RoundAction, Text } from '@/components/ui';
+import { FieldError, RoundAction, Text } from '@/components/ui';
 import { useDialer } from '@/hooks/use-dialer';
 import { useIsTallWindow } from '@/hooks/use-is-tall-window';
 import { useRiderServices } from '@/hooks/use-services';
@@ -23,7 +23,8 @@ interface ActiveTripSheetProps {
   status: 'accepted' | 'arrived' | 'in_progress';
 }
 
-function TripActions({ trip }: { trip: Trip }): ReactNode {
+/** Belongs in the sheet's footer, so that Call and Emergency never scroll out of view. */
+export function ActiveTripActions({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { driverPosition } = useRiderServices();
   const { openDialer, errorMessage } = useDialer();
@@ -46,6 +47,7 @@ function TripActions({ trip }: { trip: Trip }): ReactNode {
         <EmergencyButton trip={trip} getVehiclePosition={driverPosition.getSnapshot} />
       </View>
       {errorMessage !== null && <FieldError message={errorMessage} />}
+      <CancelTripButton trip={trip} />
     </>
   );
 }
@@ -65,14 +67,7 @@ export function ActiveTripSheet({ trip, status }: ActiveTripSheetProps): ReactNo
       </View>
       <LatestMessage trip={trip} />
       {trip.driver && <DriverCard driver={trip.driver} />}
-      <TripActions trip={trip} />
-      {showsRoute && (
-        <View className="gap-1">
-          <Divider />
-          <TripRoute compact route={trip} />
-        </View>
-      )}
-      <CancelTripButton trip={trip} />
+      {showsRoute && <TripRoute compact route={trip} />}
     </>
   );
 }

@@ -1,15 +1,9 @@
-import {
-  calculateDistanceKm,
-  estimateArrivalMinutes,
-  MINUTE_MS,
-  SECOND_MS,
-  type Coordinates,
-} from '@tipahiya/shared';
+import { calculateDistanceKm, MINUTE_MS, SECOND_MS, type Coordinates } from '@tipahiya/shared';
 import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Badge, Text, type RoutePointKind } from '@/components/ui';
+import { ArrivalEstimate } from '@/components/trip';
+import { Badge, type RoutePointKind } from '@/components/ui';
 import { useRiderServices } from '@/hooks/use-services';
-import { formatDistance } from '@/lib/format';
 import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
 import type { DriverPosition } from '@/services/rider/driver-position-service';
 
@@ -26,18 +20,14 @@ function useDriverPosition(): DriverPosition | null {
 }
 
 export function DistanceLine({ kind, destination }: DistanceLineProps): ReactNode {
-  const { t } = useTranslation();
   const position = useDriverPosition();
   if (position === null) return null;
 
-  const distanceKm = calculateDistanceKm(position, destination);
   return (
-    <Text variant="bodyStrong" color="primary">
-      {t(`rider.trip.distanceTo.${kind}`, {
-        distance: formatDistance(t, distanceKm),
-        minutes: estimateArrivalMinutes(distanceKm),
-      })}
-    </Text>
+    <ArrivalEstimate
+      textKey={`rider.trip.distanceTo.${kind}`}
+      distanceKm={calculateDistanceKm(position, destination)}
+    />
   );
 }
 

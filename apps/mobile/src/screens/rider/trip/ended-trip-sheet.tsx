@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import type { Trip } from '@tipahiya/shared';
 import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
@@ -30,7 +31,7 @@ export function EndedTripSheet({ trip }: { trip: Trip }): ReactNode {
 export function EndedTripActions({ trip }: { trip: Trip }): ReactNode {
   const { t } = useTranslation();
   const { openBooking } = useBookingShortcut();
-  const { data: tipRates } = useTipRatesQuery({ isPolling: false });
+  const { data: tipRates } = useTipRatesQuery({ isPolling: useIsFocused() && trip.startedAt === null });
   const { mode, pickup, drop } = trip;
   const tipRate = findRatePerKm(tipRates, mode) ?? trip.tipRate;
 

@@ -5,7 +5,7 @@ import { View } from 'react-native';
 import { VehicleSideView } from '@/components/artwork';
 import { StatusHeading } from '@/components/status-heading';
 import { TripRoute } from '@/components/trip';
-import { ProgressBar, Spinner, Text } from '@/components/ui';
+import { ProgressBar, Spinner, Text, useHasLargeText } from '@/components/ui';
 import { useCountdown } from '@/hooks/use-countdown';
 import { formatCountdown } from '@/lib/format';
 import type { CurrentTrip } from '@/services/current-trip-service';
@@ -30,6 +30,8 @@ function SearchProgress({ trip }: { trip: CurrentTrip }): ReactNode {
 
 export function SearchingSheet({ trip }: { trip: CurrentTrip }): ReactNode {
   const { t } = useTranslation();
+  const hasLargeText = useHasLargeText();
+
   return (
     <>
       <View className="flex-row items-center gap-3">
@@ -42,7 +44,7 @@ export function SearchingSheet({ trip }: { trip: CurrentTrip }): ReactNode {
             </Text>
           </View>
         </View>
-        <VehicleSideView mode={trip.mode} />
+        {!hasLargeText && <VehicleSideView mode={trip.mode} />}
       </View>
       <SearchProgress trip={trip} />
       <TripRoute compact route={trip} />

@@ -1,7 +1,6 @@
 import { isActiveStatus, isAwaitingPickup, type Trip } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ReconnectingLabel } from '@/components/connection-status';
 import type { MapContent } from '@/components/map';
 import { MapScreen } from '@/components/map-screen';
 import { useAndroidBack } from '@/hooks/use-android-back';
@@ -9,7 +8,7 @@ import { useBookingShortcut } from '@/hooks/use-booking-shortcut';
 import { useRiderServices } from '@/hooks/use-services';
 import type { CurrentTrip } from '@/services/current-trip-service';
 import { INITIAL_ROUTE_DRAFT } from '@/stores/route-draft-store';
-import { ActiveTripSheet } from './active-trip-sheet';
+import { ActiveTripActions, ActiveTripSheet } from './active-trip-sheet';
 import { CancelSearchButton } from './cancel-search-button';
 import { EndedTripActions, EndedTripSheet } from './ended-trip-sheet';
 import { SearchingSheet } from './searching-sheet';
@@ -45,11 +44,7 @@ export function TripScreen({ trip }: { trip: CurrentTrip }): ReactNode {
   switch (status) {
     case 'searching':
       return (
-        <MapScreen
-          map={map}
-          topCenter={<ReconnectingLabel />}
-          footer={<CancelSearchButton tripId={trip.id} />}
-        >
+        <MapScreen map={map} isOnTrip footer={<CancelSearchButton tripId={trip.id} />}>
           <SearchingSheet trip={trip} />
         </MapScreen>
       );
@@ -57,7 +52,14 @@ export function TripScreen({ trip }: { trip: CurrentTrip }): ReactNode {
     case 'arrived':
     case 'in_progress':
       return (
-        <MapScreen map={map} topCenter={<ReconnectingLabel />} locate={{ label: t('rider.trip.recenter') }}>
+        <MapScreen
+          map={map}
+          isOnTrip
+          locate={{ label: t('rider.trip.recenter') }}
+          sheetBodyKey={status}
+          sheetMaxHeight="78%"
+          footer={<ActiveTripActions trip={trip} />}
+        >
           <ActiveTripSheet trip={trip} status={status} />
         </MapScreen>
       );
@@ -66,6 +68,7 @@ export function TripScreen({ trip }: { trip: CurrentTrip }): ReactNode {
         <MapScreen
           map={map}
           onBack={closeEndedTrip}
+          sheetBodyKey={status}
           sheetMaxHeight="85%"
           footer={<EndedTripActions trip={trip} />}
         >
