@@ -8,12 +8,14 @@
   color-scheme: light dark;
 }
 
-/* Android's system font. react-native-web marks text with `dir`; icons keep their inline font family. */
+/* Android's system fonts. react-native-web marks text with `dir`; icons keep their inline font family. */
 body,
 body [dir],
 body input,
 body textarea {
-  font-family: Roboto, system-ui, sans-serif;
+  font-family:
+    Roboto, 'Noto Sans Devanagari', 'Noto Sans Kannada', 'Noto Sans Tamil', 'Noto Sans Telugu', system-ui,
+    sans-serif;
 }
 
 /* A phone has no focus ring on a text field or a backdrop, and its scroll bars take no width. */

@@ -5,6 +5,7 @@ const previewSettingsSchema = z.object({
   phone: z.string().default('rider'),
   apiUrl: z.url().default(process.env.EXPO_PUBLIC_API_URL ?? 'http://localhost:3000'),
   language: z.string().default(navigator.language.replace(/-.*/, '')),
+  fontScale: z.coerce.number().positive().default(1),
   /** `prompt` grants the permission when asked. Opening the settings ends `denied`, `blocked` and `off`. */
   location: z.enum(['granted', 'prompt', 'denied', 'blocked', 'off']).default('granted'),
   /** `unavailable` is Expo Go; `stopped` is a battery manager that ends the service at once. */

@@ -22,6 +22,7 @@ export function createToastNotifications(permission: PermissionStatus): LocalNot
     getPermission: () => Promise.resolve(permission),
     requestPermission: () => Promise.resolve(permission),
     setChannel: () => Promise.resolve(),
+    isChannelMuted: () => Promise.resolve(false),
     show: (notification) => scheduleToast(notification, 0),
     schedule: scheduleToast,
     dismiss(notificationId) {
