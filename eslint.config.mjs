@@ -54,6 +54,16 @@ export default defineConfig(
     rules: { 'no-restricted-imports': ['error', { patterns: [DEVELOPMENT_IMPORTS, DEVICE_IMPORTS] }] },
   },
   {
+    files: ['apps/mobile/src/**', 'packages/shared/src/**'],
+    ignores: TEST_FILES,
+    rules: {
+      'no-restricted-properties': [
+        'error',
+        { property: 'toSorted', message: 'Hermes lacks toSorted: use [...array].sort().' },
+      ],
+    },
+  },
+  {
     // NestJS declares the options of NestFactory.create() as a class, and expects an object literal.
     files: ['apps/api/src/create-server.ts'],
     rules: { '@typescript-eslint/no-unsafe-class-instance-assignment': 'off' },
