@@ -4,6 +4,9 @@ INSERT INTO tip_rates (mode, rate_per_km) VALUES ('auto', 3), ('taxi', 4), ('ac_
 ALTER TABLE driver_locations SET (fillfactor = 70);
 ALTER TABLE hails SET (fillfactor = 50);
 
+-- An ended trip stays in the indexes of active trips until a vacuum, which by default waits for a fifth of all history.
+ALTER TABLE trips SET (autovacuum_vacuum_scale_factor = 0.01, vacuum_index_cleanup = on);
+
 CREATE FUNCTION set_updated_at() RETURNS trigger LANGUAGE plpgsql AS $$
 BEGIN
   NEW.updated_at := now();
