@@ -33,6 +33,12 @@ const mr: Locale = {
   },
 };
 
+/** Seven of the abbreviated Tamil weekdays do not fit side by side on a small screen. */
+const taWithShortWeekdays: Locale = {
+  ...ta,
+  localize: { ...ta.localize, day: (dayIndex) => ta.localize.day(dayIndex, { width: 'short' }) },
+};
+
 /** The day periods of date-fns are formal words. Speakers of these languages write AM and PM. */
 function applyEnglishDayPeriods(locale: Locale): Locale {
   return { ...locale, localize: { ...locale.localize, dayPeriod: enIN.localize.dayPeriod } };
@@ -43,6 +49,6 @@ export const DATE_LOCALES: Record<Language, Locale> = {
   hi: applyEnglishDayPeriods(hi),
   kn: applyEnglishDayPeriods(kn),
   mr,
-  ta: applyEnglishDayPeriods(ta),
+  ta: applyEnglishDayPeriods(taWithShortWeekdays),
   te: applyEnglishDayPeriods(te),
 };

@@ -51,7 +51,6 @@ export function createBackgroundLocation(
   let unsubscribe: Unsubscribe | undefined;
   return {
     isAvailable: () => Promise.resolve(state !== 'unavailable'),
-    isStarted: () => Promise.resolve(unsubscribe !== undefined),
     start() {
       if (state === 'available') unsubscribe ??= gps.subscribe(onFix);
       return Promise.resolve();

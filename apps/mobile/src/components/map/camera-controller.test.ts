@@ -120,11 +120,16 @@ describe('the centre pin', () => {
     expect(onMoveEnd).toHaveBeenCalledWith(DROP);
   });
 
-  it('keeps the chosen point when the sheet grows', () => {
+  it.each([
+    ['the sheet grows', { top: 0, bottom: 240 }],
+    ['a notice appears', { top: 68, bottom: 0 }],
+  ])('keeps the chosen point when %s', (_cause, padding) => {
     const { moveCamera, updateProps, panMap } = createPinController();
+    updateProps({ padding: { top: 0, bottom: 0 } });
     panMap();
+    moveCamera.mockClear();
 
-    updateProps({ padding: { top: 0, bottom: 240 } });
+    updateProps({ padding });
 
     expect(moveCamera.mock.calls).toEqual([[PANNED_CAMERA, 0]]);
   });

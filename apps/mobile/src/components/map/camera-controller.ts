@@ -44,6 +44,10 @@ function hasFocusChanged(previous: MapViewProps, next: MapViewProps): boolean {
   );
 }
 
+function hasPaddingChanged({ padding: previous }: MapViewProps, { padding: next }: MapViewProps): boolean {
+  return previous?.top !== next?.top || previous?.bottom !== next?.bottom;
+}
+
 /** Decides when and where the camera moves, independently of the map library. */
 export class CameraController {
   private props: MapViewProps | undefined;
@@ -70,12 +74,8 @@ export class CameraController {
 
     if (!this.isSuspended || hasFocusChanged(previousProps, props)) {
       this.fitPoints(FIT_DURATION_MS);
-    } else if (
-      this.pinCamera &&
-      !this.isGestureActive &&
-      previousProps.padding?.bottom !== props.padding?.bottom
-    ) {
-      // A sheet that changes its height shifts the pin, and the chosen point has to stay under it.
+    } else if (this.pinCamera && !this.isGestureActive && hasPaddingChanged(previousProps, props)) {
+      // A change of padding shifts the pin, and the chosen point has to stay under it.
       this.moveCamera(this.pinCamera, 0);
     }
   }

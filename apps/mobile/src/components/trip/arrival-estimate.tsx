@@ -12,7 +12,7 @@ interface ArrivalEstimateProps {
 export function ArrivalEstimate({ textKey, distanceKm }: ArrivalEstimateProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <Text variant="bodyStrong" color="primary">
+    <Text variant="bodyStrong" color="primary" className="max-w-full">
       {t(textKey, { distance: formatDistance(t, distanceKm), minutes: estimateArrivalMinutes(distanceKm) })}
     </Text>
   );

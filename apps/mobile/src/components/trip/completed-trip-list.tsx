@@ -4,8 +4,9 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { QueryStatus, RequestError } from '@/components/request-error';
-import { EmptyState, Spinner, Text } from '@/components/ui';
+import { EmptyState, Spinner } from '@/components/ui';
 import { useCompletedTripsQuery } from '@/queries/completed-trips';
+import { TipNotice } from './tip-notice';
 import { TripCard } from './trip-card';
 
 // By default FlashList holds the visible rows in place, which would hide a new trip above the top edge.
@@ -52,26 +53,16 @@ export function CompletedTripList({ header, onTripPress, onRefresh }: CompletedT
       onEndReached={loadNextPage}
       contentContainerStyle={hasTrips ? undefined : EMPTY_CONTENT_STYLE}
       ListHeaderComponent={
-        <View className="gap-4 px-6">
+        <View className="gap-4 px-6 pt-2">
           {header}
           {hasTrips && !trips.isFetchNextPageError && <QueryStatus query={trips} />}
-          {hasTrips && (
-            <Text variant="caption" color="textMuted">
-              {t('common.tipNotice')}
-            </Text>
-          )}
+          {hasTrips && <TipNotice />}
         </View>
       }
       ListEmptyComponent={
-        <View className="grow px-6 pt-6">
+        <View className="grow px-6 pt-5">
           <QueryStatus fillsScreen={!header} query={trips} />
-          {trips.data && (
-            <EmptyState
-              compact={Boolean(header)}
-              illustration="history"
-              title={t('common.completedTrips.empty')}
-            />
-          )}
+          {trips.data && <EmptyState illustration="history" title={t('common.completedTrips.empty')} />}
         </View>
       }
       ListFooterComponent={

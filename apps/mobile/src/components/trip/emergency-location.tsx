@@ -5,10 +5,9 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { Card, Text } from '@/components/ui';
 import { useDependencies } from '@/hooks/use-services';
-import { formatDistance } from '@/lib/format';
+import { formatCoordinates, formatDistance } from '@/lib/format';
 import { useReverseGeocodeQuery } from '@/queries/reverse-geocode';
-
-const SAME_ADDRESS_RADIUS_KM = 0.1;
+import { SAME_ADDRESS_RADIUS_KM } from '@/stores/route-draft-store';
 
 type Route = Pick<Trip, 'pickup' | 'drop'>;
 
@@ -50,7 +49,7 @@ export function EmergencyLocation({ trip, fallbackPosition }: EmergencyLocationP
         <Text variant="title">{landmark?.text ?? describePositionByRoute(t, position, trip)}</Text>
         <Text color="textMuted">
           {t('common.emergency.coordinates', {
-            coordinates: `${position.lat.toFixed(4)}, ${position.lng.toFixed(4)}`,
+            coordinates: formatCoordinates(position),
           })}
         </Text>
       </View>

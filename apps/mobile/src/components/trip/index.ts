@@ -5,5 +5,6 @@ export * from './completed-trip-list';
 export * from './emergency-button';
 export * from './payment-breakdown';
 export * from './quick-messages';
+export * from './tip-notice';
 export * from './trip-card';
 export * from './trip-route';

@@ -1,8 +1,9 @@
 import { calculateTotalAmount, type Trip } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { AmountRow, Card, Divider, Text } from '@/components/ui';
+import { AmountRow, Card, Divider } from '@/components/ui';
 import { formatBilledDistance, formatRatePerKm, formatRupees } from '@/lib/format';
+import { TipNotice } from './tip-notice';
 
 interface PaymentBreakdownProps {
   trip: Pick<Trip, 'fare' | 'tip' | 'tipRate' | 'actualDistanceKm' | 'distanceSource'>;
@@ -34,9 +35,7 @@ export function PaymentBreakdown({ trip }: PaymentBreakdownProps): ReactNode {
         label={t('common.payment.total')}
         value={formatRupees(calculateTotalAmount(fare, tip))}
       />
-      <Text variant="caption" color="textMuted">
-        {t('common.tipNotice')}
-      </Text>
+      <TipNotice />
     </Card>
   );
 }

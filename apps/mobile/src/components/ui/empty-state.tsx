@@ -24,7 +24,7 @@ export function EmptyState({
   const hasLargeText = useHasLargeText();
 
   return (
-    <View className={`items-center justify-center ${compact ? 'gap-2' : 'grow gap-4 px-2 py-6'}`}>
+    <View className={`items-center justify-center ${compact ? 'gap-2' : 'grow gap-4 p-6'}`}>
       {!(compact && hasLargeText) && <Illustration name={illustration} width={compact ? 140 : 220} />}
       <View className="gap-1 self-stretch">
         {title ? (

@@ -1,5 +1,5 @@
-import type { ReactNode } from 'react';
-import { View, type DimensionValue } from 'react-native';
+import { useEffect, useRef, type ReactNode } from 'react';
+import { View, type DimensionValue, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SHEET_SHADOW } from '@/theme';
 import { DividedScrollView } from './divided-scroll-view';
@@ -7,7 +7,7 @@ import { DividedScrollView } from './divided-scroll-view';
 export interface SheetProps {
   /** Pinned under the scrolling body. */
   footer?: ReactNode;
-  /** A change returns the body to its top. */
+  /** A change scrolls the body to its top. */
   bodyKey?: string;
   maxHeight?: DimensionValue;
   onHeightChange?: (height: number) => void;
@@ -23,6 +23,11 @@ export function Sheet({
   children,
 }: SheetProps): ReactNode {
   const insets = useSafeAreaInsets();
+  const scrollViewRef = useRef<ScrollView>(null);
+
+  useEffect(() => {
+    scrollViewRef.current?.scrollTo({ y: 0, animated: false });
+  }, [bodyKey]);
   return (
     <View
       className="shrink rounded-t-sheet bg-surface"
@@ -31,7 +36,7 @@ export function Sheet({
     >
       <View className="my-2.5 h-1 w-10 self-center rounded-full bg-disabled" />
       <DividedScrollView
-        key={bodyKey}
+        ref={scrollViewRef}
         className="shrink grow-0"
         contentContainerClassName={`gap-3 px-5 ${footer ? 'pb-1' : 'pb-3'}`}
         alwaysBounceVertical={false}

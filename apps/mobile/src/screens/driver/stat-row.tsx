@@ -7,18 +7,18 @@ export interface Stat {
   value: string;
 }
 
-/** Large figures side by side, each over its label. With large text they wrap to a second row. */
+/** Large figures side by side, each over its label. The last label wraps before the row does. */
 export function StatRow({ stats }: { stats: Stat[] }): ReactNode {
-  const hasLargeText = useHasLargeText();
+  const lastClassName = useHasLargeText() ? '' : 'basis-16';
 
   return (
-    <View className={`shrink grow flex-row gap-x-4 gap-y-2 ${hasLargeText ? 'flex-wrap' : ''}`}>
+    <View className="shrink grow flex-row flex-wrap gap-x-4 gap-y-2">
       {stats.map(({ label, value }, index) => (
         <View
           key={label}
           accessible
           aria-label={`${label} ${value}`}
-          className={`max-w-full grow ${index === stats.length - 1 ? 'shrink' : ''}`}
+          className={`max-w-full grow ${index === stats.length - 1 ? lastClassName : ''}`}
         >
           <Text variant="title">{value}</Text>
           <Text variant="caption" color="textMuted">

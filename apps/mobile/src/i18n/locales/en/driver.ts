@@ -4,7 +4,6 @@ export const driver = {
   drawer: { home: 'Home' },
   map: { label: 'Map of your position', locate: 'Show my position' },
   openSettings: 'Open settings',
-  done: 'Done',
   online: {
     off: { title: 'Go online', subtitle: 'Get hails from riders near you' },
     on: { title: 'Online', subtitle: 'Waiting for hails' },
@@ -26,7 +25,7 @@ export const driver = {
   locationAccess: {
     permission: {
       title: 'Allow location',
-      message: 'To go online, allow location for Tipahiya in settings.',
+      message: 'To go online, allow precise location for Tipahiya in settings.',
     },
     services: { title: 'Turn on location', message: "To go online, turn on your phone's location." },
   },
@@ -34,7 +33,7 @@ export const driver = {
     idleTitle: 'Not receiving hails',
     tripTitle: 'Location is not being sent',
     pingsStopped: 'Open Tipahiya and check your internet.',
-    permission: 'Tipahiya needs your location, even with the screen off.',
+    permission: 'Tipahiya needs your precise location, even with the screen off.',
     servicesOff: "Turn on your phone's location.",
     battery: 'Your phone stopped the app. Set its battery use to Unrestricted.',
     recoveredTitle: 'The app was stopped for a while',

@@ -4,11 +4,10 @@ export const rider = {
   drawer: { home: 'Book a ride', trip: 'Your trip' },
   map: 'Map',
   myLocation: 'My location',
-  done: 'Done',
   home: {
     whereTo: 'Where to?',
     locating: 'Finding you…',
-    locationOff: 'Location is off',
+    locationOff: 'Precise location is off',
     turnOn: 'Turn on',
     noFix: 'Could not find you',
   },

@@ -6,6 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'कैंसल',
   close: 'बंद करें',
   continue: 'आगे बढ़ें',
+  done: 'हो गया',
   loading: 'लोड हो रहा है…',
   retry: 'फिर कोशिश करें',
   save: 'सेव करें',

@@ -4,7 +4,6 @@ export const driver: Translation['driver'] = {
   drawer: { home: 'होम' },
   map: { label: 'आपकी लोकेशन का मैप', locate: 'मेरी लोकेशन दिखाएँ' },
   openSettings: 'सेटिंग खोलें',
-  done: 'हो गया',
   online: {
     off: { title: 'ऑनलाइन जाएँ', subtitle: 'आस-पास की बुकिंग पाएँ' },
     on: { title: 'ऑनलाइन', subtitle: 'बुकिंग का इंतज़ार है' },
@@ -26,7 +25,7 @@ export const driver: Translation['driver'] = {
   locationAccess: {
     permission: {
       title: 'लोकेशन की परमिशन दें',
-      message: 'ऑनलाइन जाने के लिए सेटिंग में Tipahiya को लोकेशन की परमिशन दें।',
+      message: 'ऑनलाइन जाने के लिए सेटिंग में Tipahiya को सटीक लोकेशन की परमिशन दें।',
     },
     services: { title: 'लोकेशन चालू करें', message: 'ऑनलाइन जाने के लिए फ़ोन की लोकेशन चालू करें।' },
   },
@@ -34,7 +33,7 @@ export const driver: Translation['driver'] = {
     idleTitle: 'अभी बुकिंग नहीं आ सकती',
     tripTitle: 'लोकेशन नहीं भेजी जा रही',
     pingsStopped: 'Tipahiya खोलें और इंटरनेट चेक करें।',
-    permission: 'स्क्रीन बंद होने पर भी Tipahiya को आपकी लोकेशन चाहिए।',
+    permission: 'स्क्रीन बंद होने पर भी Tipahiya को आपकी सटीक लोकेशन चाहिए।',
     servicesOff: 'फ़ोन की लोकेशन चालू करें।',
     battery: 'आपके फ़ोन ने ऐप बंद कर दिया। ऐप की बैटरी सेटिंग में "कोई पाबंदी नहीं" (Unrestricted) चुनें।',
     recoveredTitle: 'ऐप कुछ देर बंद रहा',

@@ -4,11 +4,10 @@ export const rider: Translation['rider'] = {
   drawer: { home: 'गाड़ी बुक करें', trip: 'आपकी ट्रिप' },
   map: 'मैप',
   myLocation: 'मेरी लोकेशन',
-  done: 'हो गया',
   home: {
     whereTo: 'कहाँ जाना है?',
     locating: 'लोकेशन खोज रहे हैं…',
-    locationOff: 'लोकेशन बंद है',
+    locationOff: 'सटीक लोकेशन बंद है',
     turnOn: 'चालू करें',
     noFix: 'लोकेशन नहीं मिली',
   },

@@ -6,6 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'ಕ್ಯಾನ್ಸಲ್',
   close: 'ಮುಚ್ಚಿ',
   continue: 'ಮುಂದೆ',
+  done: 'ಆಯಿತು',
   loading: 'ಲೋಡ್ ಆಗುತ್ತಿದೆ…',
   retry: 'ಮತ್ತೆ ಪ್ರಯತ್ನಿಸಿ',
   save: 'ಸೇವ್ ಮಾಡಿ',

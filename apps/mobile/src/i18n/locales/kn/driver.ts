@@ -4,7 +4,6 @@ export const driver: Translation['driver'] = {
   drawer: { home: 'ಹೋಮ್' },
   map: { label: 'ನೀವಿರುವ ಜಾಗದ ಮ್ಯಾಪ್', locate: 'ನನ್ನ ಲೊಕೇಶನ್ ತೋರಿಸಿ' },
   openSettings: 'ಸೆಟ್ಟಿಂಗ್ಸ್ ತೆರೆಯಿರಿ',
-  done: 'ಆಯಿತು',
   online: {
     off: { title: 'ಆನ್‌ಲೈನ್ ಆಗಿ', subtitle: 'ಹತ್ತಿರದ ಬುಕಿಂಗ್ ಪಡೆಯಿರಿ' },
     on: { title: 'ಆನ್‌ಲೈನ್', subtitle: 'ಬುಕಿಂಗ್‌ಗಾಗಿ ಕಾಯುತ್ತಿದ್ದೇವೆ' },
@@ -26,7 +25,7 @@ export const driver: Translation['driver'] = {
   locationAccess: {
     permission: {
       title: 'ಲೊಕೇಶನ್ ಅನುಮತಿ ಕೊಡಿ',
-      message: 'ಆನ್‌ಲೈನ್ ಆಗಲು, ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ Tipahiya ಗೆ ಲೊಕೇಶನ್ ಅನುಮತಿ ಕೊಡಿ.',
+      message: 'ಆನ್‌ಲೈನ್ ಆಗಲು, ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ Tipahiya ಗೆ ನಿಖರ ಲೊಕೇಶನ್ ಅನುಮತಿ ಕೊಡಿ.',
     },
     services: { title: 'ಲೊಕೇಶನ್ ಆನ್ ಮಾಡಿ', message: 'ಆನ್‌ಲೈನ್ ಆಗಲು, ಫೋನ್‌ನ ಲೊಕೇಶನ್ ಆನ್ ಮಾಡಿ.' },
   },
@@ -34,7 +33,7 @@ export const driver: Translation['driver'] = {
     idleTitle: 'ಈಗ ಬುಕಿಂಗ್ ಬರುವುದಿಲ್ಲ',
     tripTitle: 'ಲೊಕೇಶನ್ ಕಳಿಸಲು ಆಗುತ್ತಿಲ್ಲ',
     pingsStopped: 'Tipahiya ತೆರೆದು ಇಂಟರ್ನೆಟ್ ಚೆಕ್ ಮಾಡಿ.',
-    permission: 'ಸ್ಕ್ರೀನ್ ಆಫ್ ಇದ್ದರೂ Tipahiya ಗೆ ನಿಮ್ಮ ಲೊಕೇಶನ್ ಬೇಕು.',
+    permission: 'ಸ್ಕ್ರೀನ್ ಆಫ್ ಇದ್ದರೂ Tipahiya ಗೆ ನಿಮ್ಮ ನಿಖರ ಲೊಕೇಶನ್ ಬೇಕು.',
     servicesOff: 'ಫೋನ್‌ನ ಲೊಕೇಶನ್ ಆನ್ ಮಾಡಿ.',
     battery: 'ನಿಮ್ಮ ಫೋನ್ ಈ ಆ್ಯಪ್ ಅನ್ನು ನಿಲ್ಲಿಸಿತು. ಆ್ಯಪ್‌ನ ಬ್ಯಾಟರಿ ಸೆಟ್ಟಿಂಗ್ಸ್‌ನಲ್ಲಿ "ನಿರ್ಬಂಧವಿಲ್ಲ" (Unrestricted) ಆರಿಸಿ.',
     recoveredTitle: 'ಆ್ಯಪ್ ಸ್ವಲ್ಪ ಹೊತ್ತು ನಿಂತಿತ್ತು',

@@ -4,11 +4,10 @@ export const rider: Translation['rider'] = {
   drawer: { home: 'ಗಾಡಿ ಬುಕ್ ಮಾಡಿ', trip: 'ನಿಮ್ಮ ಟ್ರಿಪ್' },
   map: 'ಮ್ಯಾಪ್',
   myLocation: 'ನನ್ನ ಲೊಕೇಶನ್',
-  done: 'ಆಯಿತು',
   home: {
     whereTo: 'ಎಲ್ಲಿಗೆ?',
     locating: 'ಲೊಕೇಶನ್ ಹುಡುಕುತ್ತಿದೆ…',
-    locationOff: 'ಲೊಕೇಶನ್ ಆಫ್ ಇದೆ',
+    locationOff: 'ನಿಖರ ಲೊಕೇಶನ್ ಆಫ್ ಇದೆ',
     turnOn: 'ಆನ್ ಮಾಡಿ',
     noFix: 'ಲೊಕೇಶನ್ ಸಿಗಲಿಲ್ಲ',
   },

@@ -6,6 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'कॅन्सल',
   close: 'बंद करा',
   continue: 'पुढे',
+  done: 'झाले',
   loading: 'लोड होत आहे…',
   retry: 'पुन्हा करा',
   save: 'सेव्ह करा',

@@ -4,7 +4,6 @@ export const driver: Translation['driver'] = {
   drawer: { home: 'होम' },
   map: { label: 'तुमच्या लोकेशनचा मॅप', locate: 'माझे लोकेशन दाखवा' },
   openSettings: 'सेटिंग उघडा',
-  done: 'झाले',
   online: {
     off: { title: 'ऑनलाइन व्हा', subtitle: 'जवळची बुकिंग मिळवा' },
     on: { title: 'ऑनलाइन', subtitle: 'बुकिंगची वाट बघत आहात' },
@@ -26,7 +25,7 @@ export const driver: Translation['driver'] = {
   locationAccess: {
     permission: {
       title: 'लोकेशनची परवानगी द्या',
-      message: 'ऑनलाइन होण्यासाठी सेटिंगमध्ये Tipahiya ला लोकेशनची परवानगी द्या.',
+      message: 'ऑनलाइन होण्यासाठी सेटिंगमध्ये Tipahiya ला अचूक लोकेशनची परवानगी द्या.',
     },
     services: { title: 'लोकेशन चालू करा', message: 'ऑनलाइन होण्यासाठी फोनचे लोकेशन चालू करा.' },
   },
@@ -34,7 +33,7 @@ export const driver: Translation['driver'] = {
     idleTitle: 'सध्या बुकिंग येणार नाही',
     tripTitle: 'लोकेशन पाठवले जात नाही',
     pingsStopped: 'Tipahiya उघडा आणि इंटरनेट तपासा.',
-    permission: 'स्क्रीन बंद असतानाही Tipahiya ला तुमचे लोकेशन लागते.',
+    permission: 'स्क्रीन बंद असतानाही Tipahiya ला तुमचे अचूक लोकेशन लागते.',
     servicesOff: 'फोनचे लोकेशन चालू करा.',
     battery: 'तुमच्या फोनने ॲप बंद केले. ॲपच्या बॅटरी सेटिंगमध्ये "निर्बंध नाही" (Unrestricted) निवडा.',
     recoveredTitle: 'ॲप काही वेळ बंद होते',

@@ -4,11 +4,10 @@ export const rider: Translation['rider'] = {
   drawer: { home: 'गाडी बुक करा', trip: 'तुमची ट्रिप' },
   map: 'मॅप',
   myLocation: 'माझे लोकेशन',
-  done: 'झाले',
   home: {
     whereTo: 'कुठे जायचे?',
     locating: 'लोकेशन शोधत आहोत…',
-    locationOff: 'लोकेशन बंद आहे',
+    locationOff: 'अचूक लोकेशन बंद आहे',
     turnOn: 'चालू करा',
     noFix: 'लोकेशन मिळाले नाही',
   },

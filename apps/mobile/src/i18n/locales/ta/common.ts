@@ -6,6 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'கேன்சல்',
   close: 'மூடு',
   continue: 'தொடர்க',
+  done: 'சரி',
   loading: 'லோட் ஆகிறது…',
   retry: 'மீண்டும்',
   save: 'சேமி',

@@ -4,7 +4,6 @@ export const driver: Translation['driver'] = {
   drawer: { home: 'முகப்பு' },
   map: { label: 'நீங்கள் இருக்கும் இடத்தின் மேப்', locate: 'என் லொகேஷனைக் காட்டு' },
   openSettings: 'செட்டிங்ஸ் திற',
-  done: 'சரி',
   online: {
     off: { title: 'ஆன்லைன் செல்', subtitle: 'அருகிலுள்ள புக்கிங் பெற' },
     on: { title: 'ஆன்லைன்', subtitle: 'புக்கிங் வரக் காத்திருங்கள்' },
@@ -26,7 +25,7 @@ export const driver: Translation['driver'] = {
   locationAccess: {
     permission: {
       title: 'லொகேஷன் அனுமதி தேவை',
-      message: 'ஆன்லைன் செல்ல, செட்டிங்ஸில் Tipahiya-வுக்கு லொகேஷன் அனுமதி கொடுங்கள்.',
+      message: 'ஆன்லைன் செல்ல, செட்டிங்ஸில் Tipahiya-வுக்கு துல்லிய லொகேஷன் அனுமதி கொடுங்கள்.',
     },
     services: { title: 'லொகேஷனை ஆன் செய்யுங்கள்', message: 'ஆன்லைன் செல்ல, போனில் லொகேஷனை ஆன் செய்யுங்கள்.' },
   },
@@ -34,7 +33,7 @@ export const driver: Translation['driver'] = {
     idleTitle: 'இப்போது புக்கிங் வராது',
     tripTitle: 'லொகேஷனை அனுப்ப முடியவில்லை',
     pingsStopped: 'Tipahiya-வைத் திறந்து இன்டர்நெட்டைச் சரிபாருங்கள்.',
-    permission: 'ஸ்கிரீன் ஆஃப் ஆனாலும் Tipahiya-வுக்கு உங்கள் லொகேஷன் தேவை.',
+    permission: 'ஸ்கிரீன் ஆஃப் ஆனாலும் Tipahiya-வுக்கு உங்கள் துல்லிய லொகேஷன் தேவை.',
     servicesOff: 'போனில் லொகேஷனை ஆன் செய்யுங்கள்.',
     battery:
       'உங்கள் போன் இந்த ஆப்-ஐ நிறுத்திவிட்டது. அதன் பேட்டரி செட்டிங்கை "கட்டுப்பாடற்றது" (Unrestricted) என மாற்றுங்கள்.',

@@ -4,11 +4,10 @@ export const rider: Translation['rider'] = {
   drawer: { home: 'வண்டி புக் செய்', trip: 'உங்கள் பயணம்' },
   map: 'மேப்',
   myLocation: 'என் லொகேஷன்',
-  done: 'சரி',
   home: {
     whereTo: 'எங்கே போகணும்?',
     locating: 'இடத்தைத் தேடுகிறது…',
-    locationOff: 'லொகேஷன் ஆஃப்',
+    locationOff: 'துல்லிய லொகேஷன் ஆஃப்',
     turnOn: 'ஆன் செய்',
     noFix: 'லொகேஷன் தெரியவில்லை',
   },

@@ -6,6 +6,7 @@ export const common: Translation['common'] = {
   cancel: 'క్యాన్సిల్',
   close: 'మూసేయండి',
   continue: 'ముందుకు',
+  done: 'సరే',
   loading: 'లోడ్ అవుతోంది…',
   retry: 'మళ్లీ చేయండి',
   save: 'సేవ్',

@@ -4,7 +4,6 @@ export const driver: Translation['driver'] = {
   drawer: { home: 'హోమ్' },
   map: { label: 'మీ లొకేషన్ మ్యాప్', locate: 'నా లొకేషన్ చూపండి' },
   openSettings: 'సెట్టింగ్స్ తెరవండి',
-  done: 'సరే',
   online: {
     off: { title: 'ఆన్‌లైన్ అవ్వండి', subtitle: 'దగ్గర్లోని బుకింగ్‌లు పొందండి' },
     on: { title: 'ఆన్‌లైన్', subtitle: 'బుకింగ్ కోసం చూస్తున్నాం' },
@@ -26,7 +25,7 @@ export const driver: Translation['driver'] = {
   locationAccess: {
     permission: {
       title: 'లొకేషన్ పర్మిషన్ ఇవ్వండి',
-      message: 'ఆన్‌లైన్ అవ్వడానికి, సెట్టింగ్స్‌లో Tipahiya కు లొకేషన్ పర్మిషన్ ఇవ్వండి.',
+      message: 'ఆన్‌లైన్ అవ్వడానికి, సెట్టింగ్స్‌లో Tipahiya కు ఖచ్చితమైన లొకేషన్ పర్మిషన్ ఇవ్వండి.',
     },
     services: { title: 'లొకేషన్ ఆన్ చేయండి', message: 'ఆన్‌లైన్ అవ్వడానికి, ఫోన్‌లో లొకేషన్ ఆన్ చేయండి.' },
   },
@@ -34,7 +33,7 @@ export const driver: Translation['driver'] = {
     idleTitle: 'ఇప్పుడు బుకింగ్‌లు రావు',
     tripTitle: 'లొకేషన్ పంపలేకపోతున్నాం',
     pingsStopped: 'Tipahiya తెరిచి ఇంటర్నెట్ చెక్ చేయండి.',
-    permission: 'స్క్రీన్ ఆఫ్ అయినా Tipahiya కు మీ లొకేషన్ కావాలి.',
+    permission: 'స్క్రీన్ ఆఫ్ అయినా Tipahiya కు మీ ఖచ్చితమైన లొకేషన్ కావాలి.',
     servicesOff: 'ఫోన్‌లో లొకేషన్ ఆన్ చేయండి.',
     battery: 'మీ ఫోన్ ఈ యాప్‌ను ఆపేసింది. యాప్ బ్యాటరీ సెట్టింగ్స్‌లో "పరిమితి లేదు" (Unrestricted) ఎంచుకోండి.',
     recoveredTitle: 'యాప్ కాసేపు ఆగిపోయింది',

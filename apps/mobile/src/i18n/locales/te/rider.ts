@@ -4,11 +4,10 @@ export const rider: Translation['rider'] = {
   drawer: { home: 'బండి బుక్ చేయండి', trip: 'మీ ట్రిప్' },
   map: 'మ్యాప్',
   myLocation: 'నా లొకేషన్',
-  done: 'సరే',
   home: {
     whereTo: 'ఎక్కడికి వెళ్లాలి?',
     locating: 'లొకేషన్ వెతుకుతున్నాం…',
-    locationOff: 'లొకేషన్ ఆఫ్‌లో ఉంది',
+    locationOff: 'ఖచ్చితమైన లొకేషన్ ఆఫ్‌లో ఉంది',
     turnOn: 'ఆన్ చేయండి',
     noFix: 'లొకేషన్ దొరకలేదు',
   },

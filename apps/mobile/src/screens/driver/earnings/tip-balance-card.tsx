@@ -18,7 +18,7 @@ export function TipBalanceCard({ earnings }: { earnings: Earnings }): ReactNode 
         emphasized
         label={t(balance.lessThan(0) ? 'driver.earnings.balanceOverpaid' : 'driver.earnings.balanceOwed')}
         value={formatRupees(balance.abs().toFixed(2))}
-        detail={isOwed ? t('common.tipNotice') : t('driver.earnings.balanceSettled')}
+        detail={isOwed ? undefined : t('driver.earnings.balanceSettled')}
       />
       {isOwed && (
         <View className="rounded-control bg-warning-surface px-3.5 py-3">

@@ -12,7 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { StatusHeading } from '@/components/status-heading';
-import { ArrivalEstimate } from '@/components/trip';
+import { ArrivalEstimate, TipNotice } from '@/components/trip';
 import { Badge, Card, FirstLineSlot, RoutePointSymbol, Text, type RoutePointKind } from '@/components/ui';
 import { useOwnVehiclePosition } from '@/hooks/use-driver-state';
 import { useDriverServices } from '@/hooks/use-services';
@@ -32,19 +32,13 @@ interface TripHeadingProps {
 export function TripHeading({ trip: { riderFirstName }, status, destination }: TripHeadingProps): ReactNode {
   const { t } = useTranslation();
   return (
-    <View className="gap-0.5">
-      <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
-        <StatusHeading className="max-w-full" text={t(`driver.trip.status.${status}`)} />
-        {riderFirstName ? (
-          <View
-            accessible
-            aria-label={t('driver.trip.rider', { name: riderFirstName })}
-            className="max-w-full"
-          >
-            <Badge tone="info" icon="person" label={riderFirstName} />
-          </View>
-        ) : null}
-      </View>
+    <View className="flex-row flex-wrap items-center justify-between gap-x-3 gap-y-0.5">
+      <StatusHeading className="max-w-full" text={t(`driver.trip.status.${status}`)} />
+      {riderFirstName ? (
+        <View accessible aria-label={t('driver.trip.rider', { name: riderFirstName })} className="max-w-full">
+          <Badge tone="info" icon="person" label={riderFirstName} />
+        </View>
+      ) : null}
       {status !== 'arrived' && <RemainingDistance destination={destination} />}
     </View>
   );
@@ -93,9 +87,7 @@ export function RunningTotals({ trip }: { trip: Trip }): ReactNode {
     <Card variant="muted" className="py-2.5">
       <View className="gap-1">
         <StatRow stats={stats} />
-        <Text variant="caption" color="textMuted">
-          {t('common.tipNotice')}
-        </Text>
+        <TipNotice />
       </View>
     </Card>
   );

@@ -30,7 +30,7 @@ function TripEndScreen({ tripId, children }: { tripId: string; children: ReactNo
           action={{ label: t('driver.hail.view'), onPress: dismissTrip }}
         />
       )}
-      <Button label={t('driver.done')} disabled={hasJustOpened} onPress={dismissTrip} />
+      <Button label={t('common.done')} disabled={hasJustOpened} onPress={dismissTrip} />
     </>
   );
   return (

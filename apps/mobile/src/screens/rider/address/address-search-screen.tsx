@@ -59,7 +59,7 @@ export function AddressSearchScreen({
     <Button
       variant="text"
       size="compact"
-      label={t('rider.done')}
+      label={t('common.done')}
       onPress={() => navigation.popTo('Booking')}
     />
   );

@@ -2,7 +2,7 @@ import type { Address } from '@tipahiya/shared';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
-import { ListRow, Text } from '@/components/ui';
+import { Banner, ListRow } from '@/components/ui';
 import { useRecentDestinations } from '@/hooks/use-route-draft';
 import { useFavouritesQuery } from '@/queries/favourites';
 import { getFavouriteIcon } from '../favourites/favourite-properties';
@@ -15,7 +15,7 @@ export function AddressShortcuts({ onSelect }: { onSelect: (address: Address) =>
   const favourites = useFavouritesQuery().data?.addresses ?? [];
   const recentDestinations = useRecentDestinations();
   if (favourites.length === 0 && recentDestinations.length === 0) {
-    return <Text color="textMuted">{t('rider.addressSearch.hint')}</Text>;
+    return <Banner tone="neutral" icon="search" message={t('rider.addressSearch.hint')} />;
   }
 
   return (

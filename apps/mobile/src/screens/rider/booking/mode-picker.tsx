@@ -12,6 +12,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { QueryStatus } from '@/components/request-error';
+import { TipNotice } from '@/components/trip';
 import { Button, FieldError, Text } from '@/components/ui';
 import type { LabelledRoute } from '@/hooks/use-route-draft';
 import { useDependencies, useRiderServices } from '@/hooks/use-services';
@@ -81,9 +82,7 @@ export function ModePicker({ route, tipRates, meterTariffs }: ModePickerProps): 
             {t(`rider.modePicker.${estimateKey}`, { distance: formatDistance(t, distanceKm) })}
           </Text>
         )}
-        <Text variant="caption" color="textMuted">
-          {t('common.tipNotice')}
-        </Text>
+        <TipNotice />
       </View>
     </View>
   );

@@ -88,9 +88,9 @@ export function TripDetailScreen({ navigation, route }: HistoryScreenProps<'Trip
         )}
       </View>
       <TripRoute route={trip} />
-      <CallDriverButton trip={trip} />
       <PaymentBreakdown trip={trip} />
       {trip.driver && <DriverCard driver={trip.driver} />}
+      <CallDriverButton trip={trip} />
       {trip.rating && <RatingCard rating={trip.rating} />}
     </AppScreen>
   );

@@ -1,10 +1,10 @@
 import { calculateDistanceKm, MINUTE_MS, SECOND_MS, type Coordinates } from '@tipahiya/shared';
-import { useEffect, useState, useSyncExternalStore, type ReactNode } from 'react';
+import { useSyncExternalStore, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ArrivalEstimate } from '@/components/trip';
 import { Badge, type RoutePointKind } from '@/components/ui';
+import { useMonotonicTimeMs } from '@/hooks/use-monotonic-time';
 import { useRiderServices } from '@/hooks/use-services';
-import { getMonotonicTimeMs } from '@/lib/monotonic-clock';
 import type { DriverPosition } from '@/services/rider/driver-position-service';
 
 const MAX_FRESH_POSITION_AGE_MS = 30 * SECOND_MS;
@@ -35,14 +35,8 @@ export function DistanceLine({ kind, destination }: DistanceLineProps): ReactNod
 export function PositionAge(): ReactNode {
   const { t } = useTranslation();
   const position = useDriverPosition();
-  const [lastTickMs, setLastTickMs] = useState(getMonotonicTimeMs);
-
-  useEffect(() => {
-    const timer = setInterval(() => setLastTickMs(getMonotonicTimeMs()), SECOND_MS);
-    return () => clearInterval(timer);
-  }, []);
-
-  const ageMs = position ? position.ageMs + Math.max(0, lastTickMs - position.receivedAtMs) : 0;
+  const timeMs = useMonotonicTimeMs();
+  const ageMs = position ? position.ageMs + Math.max(0, timeMs - position.receivedAtMs) : 0;
   if (ageMs <= MAX_FRESH_POSITION_AGE_MS) return null;
 
   const label =

@@ -4,6 +4,7 @@ import type { TFunction } from 'i18next';
 import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { TipNotice } from '@/components/trip';
 import { Button, EmptyState, Text, useAnnouncement } from '@/components/ui';
 import { useBookingShortcut } from '@/hooks/use-booking-shortcut';
 import { formatRatePerKm } from '@/lib/format';
@@ -54,9 +55,7 @@ export function EndedTripActions({ trip }: { trip: Trip }): ReactNode {
             rate: formatRatePerKm(t, tipRate),
           })}
         </Text>
-        <Text variant="caption" color="textMuted">
-          {t('common.tipNotice')}
-        </Text>
+        <TipNotice />
       </View>
       <SearchButton
         label={trip.status === 'no_driver' ? t('common.retry') : t('rider.ended.searchAgain')}

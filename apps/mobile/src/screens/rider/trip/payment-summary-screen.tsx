@@ -24,7 +24,7 @@ export function PaymentSummaryScreen({ trip }: { trip: Trip }): ReactNode {
         <Button
           variant="text"
           size="compact"
-          label={t('rider.done')}
+          label={t('common.done')}
           onPress={() => currentTrip.dismissTrip(trip.id)}
         />
       }
