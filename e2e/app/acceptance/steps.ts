@@ -1,3 +1,4 @@
+import { getDefaultNormalizer, within } from '@testing-library/react-native';
 import {
   completeTrip,
   createOnlineDriver,
@@ -35,9 +36,16 @@ export async function driveTrip(
   await riderApp.screen.findByText('Trip completed');
 }
 
+export function listTexts(element: Parameters<typeof within>[0]) {
+  const normaliseText = getDefaultNormalizer();
+  return within(element)
+    .getAllByText(/./)
+    .map((text) => normaliseText(String(text.props.children)));
+}
+
 /** Returns the label, the value and the detail of a row of the payment summary. */
 export function getPaymentRow(app: TestApp, label: string) {
   let row = app.screen.getByText(label).parent;
   while (row && !(String(row.type) === 'View' && row.props.accessible)) row = row.parent;
-  return row?.findAll((element) => String(element.type) === 'Text').map((text) => text.props.children);
+  return row && listTexts(row);
 }

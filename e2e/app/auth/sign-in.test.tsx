@@ -56,7 +56,7 @@ describe('phone screen', () => {
 
     app.device.network.setConnected(false);
 
-    expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
+    expect(await app.screen.findByText('No internet')).toBeOnTheScreen();
     expect(app.screen.getByLabelText('Mobile number')).toHaveDisplayValue('98765 43210');
     expect(app.screen.getByRole('button', { name: 'Get code' })).toBeDisabled();
   });
@@ -65,7 +65,7 @@ describe('phone screen', () => {
     const app = await enterPhone();
     app.proxy.setServerReachable(false);
     await app.press('Get code');
-    await app.screen.findByText('You are offline');
+    await app.screen.findByText('No internet');
 
     app.proxy.setServerReachable(true);
     await app.press('Get code');

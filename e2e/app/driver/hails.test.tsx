@@ -61,7 +61,7 @@ it('disables Accept while offline', async () => {
   const { app } = await launchHailedDriver();
 
   app.device.network.setConnected(false);
-  await app.screen.findByText('You are offline');
+  await app.screen.findByText('No internet');
   await app.screen.findByRole('button', { name: 'Ignore', disabled: false });
 
   expect(app.screen.getByRole('button', { name: 'Accept' })).toBeDisabled();

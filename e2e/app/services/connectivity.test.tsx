@@ -7,20 +7,20 @@ it('shows the offline banner until the network returns', async () => {
   const app = await launchApp(server, await createRider(server));
 
   app.device.network.setConnected(false);
-  expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
+  expect(await app.screen.findByText('No internet')).toBeOnTheScreen();
 
   app.device.network.setConnected(true);
-  await app.waitUntilTextIsAbsent('You are offline');
+  await app.waitUntilTextIsAbsent('No internet');
 });
 
 it('counts a network that does not reach the server as offline, and recovers by itself', async () => {
   const app = await launchApp(server, await createRider(server));
 
   app.proxy.setServerReachable(false);
-  expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
+  expect(await app.screen.findByText('No internet')).toBeOnTheScreen();
 
   app.proxy.setServerReachable(true);
-  await app.waitUntilTextIsAbsent('You are offline');
+  await app.waitUntilTextIsAbsent('No internet');
 });
 
 it('reconnects the socket after a restart of the server', async () => {

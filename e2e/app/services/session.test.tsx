@@ -30,7 +30,7 @@ it('opens signed in on a cold start with no network', async () => {
     device.network.setConnected(false),
   );
 
-  expect(await app.screen.findByText('You are offline')).toBeOnTheScreen();
+  expect(await app.screen.findByText('No internet')).toBeOnTheScreen();
   expect(app.screen.getByRole('button', { name: 'Open menu' })).toBeOnTheScreen();
 });
 

@@ -2,6 +2,7 @@ import type { Address, Coordinates } from '@tipahiya/shared';
 import { useTranslation } from 'react-i18next';
 import { useStore } from 'zustand';
 import type { RoutePointKind } from '@/components/ui';
+import { formatCoordinates } from '@/lib/format';
 import { useCompletedTripsQuery } from '@/queries/completed-trips';
 import { useReverseGeocodeQuery } from '@/queries/reverse-geocode';
 import { selectRecentDestinations } from '@/stores/booking-preferences-store';
@@ -23,7 +24,7 @@ export function useLabelledPoint(point: RoutePoint | null): LabelledPoint | null
   if (point === null) return null;
 
   const { lat, lng, note } = point;
-  const coordinates = `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
+  const coordinates = formatCoordinates(point);
   const text = point.text ?? label.data?.text ?? t('rider.points.pinAt', { coordinates });
   const displayText = label.isLoading ? t('rider.points.findingAddress') : text;
   return { point, address: { lat, lng, text, note }, displayText };

@@ -1,4 +1,4 @@
-import { roundDistanceKm } from '@tipahiya/shared';
+import { roundDistanceKm, type Coordinates } from '@tipahiya/shared';
 import { Decimal } from 'decimal.js';
 import type { TFunction } from 'i18next';
 
@@ -33,6 +33,11 @@ export function formatRatePerKm(t: TFunction, ratePerKm: string): string {
 /** Returns "+91 98765 43210" for an Indian mobile number in E.164 format, and any other number unchanged. */
 export function formatPhone(phone: string): string {
   return phone.replace(INDIAN_MOBILE_PATTERN, '+91 $1\u00A0$2');
+}
+
+/** Returns "12.9352, 77.6245", which is accurate to about 10 m. */
+export function formatCoordinates({ lat, lng }: Coordinates): string {
+  return `${lat.toFixed(4)}, ${lng.toFixed(4)}`;
 }
 
 /** Returns "9:05" for 545 seconds. */

@@ -97,3 +97,11 @@ it.each([{ status: 200 }, UNAUTHENTICATED_REPLY])(
     expect(onUnauthenticated).not.toHaveBeenCalled();
   },
 );
+
+it('does not end a new session for the 401 of a request that was sent without one', async () => {
+  const { http, getToken, onUnauthenticated } = createClient(() => UNAUTHENTICATED_REPLY);
+  getToken.mockReturnValueOnce(null);
+
+  await expect(http.get('/trips')).rejects.toMatchObject({ code: 'UNAUTHENTICATED' });
+  expect(onUnauthenticated).not.toHaveBeenCalled();
+});

@@ -71,7 +71,8 @@ export function createHttpClient(options: HttpClientOptions): AxiosInstance {
       assertCurrentSession(error.config);
       const requestError = convertAxiosError(error);
       options.onReachabilityResult(requestError instanceof ApiError);
-      if (hasErrorCode(requestError, 'UNAUTHENTICATED')) options.onUnauthenticated();
+      const wasTokenSent = Boolean(error.config?.headers.Authorization);
+      if (wasTokenSent && hasErrorCode(requestError, 'UNAUTHENTICATED')) options.onUnauthenticated();
       throw requestError;
     },
   );

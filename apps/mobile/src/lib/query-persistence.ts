@@ -18,7 +18,8 @@ declare module '@tanstack/react-query' {
   }
 }
 
-/** Increase this when the data of a persisted query changes shape: caches of other versions are discarded. */
+// Later releases must read this one's cache. The library deletes a cache of another version, so a new shape of a
+// persisted query needs both a new version and a `deserialize` option that migrates the data and its `buster`.
 const FORMAT_VERSION = '1';
 // Every restored page is refetched, and Android cannot read a stored value of over 2 MB.
 const MAX_PERSISTED_PAGE_COUNT = 5;

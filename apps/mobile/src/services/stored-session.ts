@@ -3,6 +3,7 @@ import { z } from 'zod';
 import type { KeyValueStorage } from '@/device/storage';
 
 const STORAGE_KEY = 'session';
+// Later releases must read this one's record. A new shape needs a new version and a migration in `readStoredSession`.
 const FORMAT_VERSION = 1;
 
 const recordSchema = z.object({

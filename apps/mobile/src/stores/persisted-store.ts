@@ -5,8 +5,8 @@ import type { KeyValueStorage } from '@/device/storage';
 interface PersistedStoreOptions<State> {
   storage: KeyValueStorage;
   key: string;
-  /** Increase this when `State` changes shape: stored state of another version is discarded. */
-  formatVersion: number;
+  /** Later releases must read this one's state. A new shape of `State` needs a new version and a `migrate` option. */
+  formatVersion: 1;
   initialState: State;
 }
 
@@ -22,7 +22,6 @@ export async function loadPersistedStore<State extends object>({
       name: key,
       storage: createJSONStorage(() => storage),
       version: formatVersion,
-      migrate: () => initialState,
       skipHydration: true,
     }),
   );

@@ -4,6 +4,7 @@ import { createStore } from 'zustand';
 import type { KeyValueStorage } from '@/device/storage';
 import { createSerialRunner, type SerialRunner } from '@/services/serial-runner';
 
+// Later releases must read this one's chunks. A new shape needs a new version and a migration in `restoreChunk`.
 const FORMAT_VERSION = 1;
 const CHUNK_FIX_COUNT = 24;
 // iOS reports a fix a second, and in the foreground the watcher and the task report the same fix.
