@@ -6,7 +6,9 @@ import type { ParseResult } from './parse-result.ts';
 export type AmountRefusalReason = 'empty' | 'not_an_amount' | 'ambiguous_comma' | 'too_many_decimals';
 export type FareRefusalReason = AmountRefusalReason | 'below_minimum' | 'above_maximum';
 
-const CURRENCY_MARK_PATTERN = /₹|rupees?|rs\.?|inr|रुपये|रु\.?|रू\.?|\/[-=]/gi;
+// "Rupees" and its abbreviations in English, then in the Devanagari, Kannada, Tamil and Telugu scripts.
+const CURRENCY_MARK_PATTERN =
+  /(₹|rupees?|rs|inr|(रु|रू)(पये|पए|पया)?|(ರೂ|ರು)(ಪಾಯಿ)?|ரூ(பாய்)?|రూ(పాయలు|పాయి)?)[.:]?|\/[-=]/gi;
 const NUMBER_PATTERN = /^(?<sign>[-+]?)\s*(?<rupees>\d[\d,]*)(\.(?<paise>\d*))?$/;
 // No grouping, Indian grouping (1,00,000) or international grouping (100,000).
 const DIGIT_GROUPING_PATTERN = /^(\d+|[1-9]\d?(,\d{2})*,\d{3}|[1-9]\d{0,2}(,\d{3})+)$/;

@@ -6,6 +6,7 @@ it.each([
   ['tn-09-az-0007', 'TN09AZ0007'],
   ['DL 1R W 4321', 'DL1RW4321'],
   ['23 BH 4321 C', '23BH4321C'],
+  ['KA05, CD_4321', 'KA05CD4321'],
   ['KL.11.321', 'KL11321'],
   ['MH ०२ AB १२३४', 'MH02AB1234'],
 ])('reads the vehicle number %j as %s', (input, value) => {

@@ -11,7 +11,7 @@ const BADGE_NO_PATTERN = /^(?=.*\d)[A-Z\d/]{1,25}$/;
 
 function parseDocumentNo(input: string, pattern: RegExp): ParseResult<DocumentRefusalReason> {
   const value = normaliseDigits(input)
-    .replace(/[\s.\p{Pd}]/gu, '')
+    .replace(/[\s.,_\p{Pd}]/gu, '')
     .toUpperCase();
   if (value === '') return { success: false, reason: 'empty' };
   if (!pattern.test(value)) return { success: false, reason: 'wrong_format' };

@@ -9,7 +9,7 @@ const NATIONAL_NUMBER_LENGTH = 10;
 
 /** Returns an Indian mobile number in E.164 format. */
 export function parsePhone(input: string): ParseResult<PhoneRefusalReason> {
-  const phoneNumber = parsePhoneNumberFromString(normaliseDigits(input), 'IN');
+  const phoneNumber = parsePhoneNumberFromString(normaliseDigits(input).replace(/\s/g, ''), 'IN');
   if (phoneNumber && phoneNumber.countryCallingCode !== '91') return { success: false, reason: 'not_indian' };
   if (phoneNumber?.nationalNumber.length !== NATIONAL_NUMBER_LENGTH) {
     return { success: false, reason: 'wrong_length' };

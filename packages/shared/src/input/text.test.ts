@@ -13,6 +13,10 @@ it('replaces the characters that PostgreSQL cannot store', () => {
   expect(parseLabel('a\u0000b\uD800c')).toEqual({ success: true, value: 'a b c' });
 });
 
+it('removes the direction marks of pasted text', () => {
+  expect(parseLabel('\u202AHome\u202C\u200E')).toEqual({ success: true, value: 'Home' });
+});
+
 it('keeps the zero-width joiners that Indian scripts use', () => {
   expect(parseLabel('ಬಸ್\u200Cಸ್ಟಾಪ್')).toEqual({ success: true, value: 'ಬಸ್\u200Cಸ್ಟಾಪ್' });
 });

@@ -14,9 +14,13 @@ export function countCodePoints(text: string): number {
   return Array.from(text).length;
 }
 
-/** PostgreSQL cannot store NUL or a lone surrogate, so these become spaces, with the other control characters. */
+/**
+ * Removes the invisible direction marks of pasted text. PostgreSQL cannot store NUL or a lone surrogate, so these
+ * become spaces, with the other control characters.
+ */
 function normaliseLine(input: string): string {
   return input
+    .replace(/[\u200E\u200F\u202A-\u202E\u2066-\u2069]/g, '')
     .normalize('NFC')
     .replace(/[\s\u200B\p{Cc}\p{Cs}]+/gu, ' ')
     .trim();
