@@ -89,9 +89,15 @@ export const gpsFixSchema = coordinatesSchema.extend({
 });
 export type GpsFix = z.infer<typeof gpsFixSchema>;
 
+// zod validates every element before the length, which takes seconds for the million elements that fit in a request.
+const trackSchema = z.preprocess(
+  (input) => (Array.isArray(input) ? (input as unknown[]).slice(0, MAX_TRACK_FIX_COUNT + 1) : input),
+  z.array(gpsFixSchema).max(MAX_TRACK_FIX_COUNT),
+);
+
 export const completeTripRequestSchema = z.object({
   fare: createParsedStringSchema(parseFare),
-  track: z.array(gpsFixSchema).max(MAX_TRACK_FIX_COUNT),
+  track: trackSchema,
   durationMs: z.number().nonnegative().optional().describe("From Start to Complete, by the phone's clock"),
 });
 export type CompleteTripRequest = z.infer<typeof completeTripRequestSchema>;
