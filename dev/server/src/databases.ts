@@ -30,10 +30,17 @@ export async function runMaintenanceStatement(statement: SQL): Promise<void> {
   }
 }
 
+/** Names the encoding, because the default is SQL_ASCII on a server that was set up with no locale. */
+export function createDatabase(databaseName: string): Promise<void> {
+  return runMaintenanceStatement(
+    sql`CREATE DATABASE ${sql.identifier(databaseName)} TEMPLATE template0 ENCODING 'UTF8'`,
+  );
+}
+
 /** Creates an empty database with a random name. */
 export async function createTemporaryDatabase(): Promise<TemporaryDatabase> {
   const databaseName = `tipahiya_test_${randomBytes(6).toString('hex')}`;
-  await runMaintenanceStatement(sql`CREATE DATABASE ${sql.identifier(databaseName)}`);
+  await createDatabase(databaseName);
   return {
     url: replaceDatabaseName(getDevelopmentDatabaseUrl(), databaseName),
     drop: () => runMaintenanceStatement(sql`DROP DATABASE ${sql.identifier(databaseName)} WITH (FORCE)`),

@@ -1,7 +1,6 @@
 import { loadBundledGazetteer, StartupError } from '@tipahiya/api';
 import { applyMigrations, Database, DatabaseConnectionError, findPostgresError } from '@tipahiya/database';
-import { sql } from 'drizzle-orm';
-import { DEFAULT_DATABASE_URL, getDevelopmentDatabaseUrl, runMaintenanceStatement } from './databases.ts';
+import { createDatabase, DEFAULT_DATABASE_URL, getDevelopmentDatabaseUrl } from './databases.ts';
 
 const MISSING_DATABASE_SQLSTATE = '3D000';
 
@@ -32,7 +31,7 @@ async function createDatabaseIfAbsent(database: Database, databaseName: string):
   } catch (error) {
     if (findPostgresError(error)?.code !== MISSING_DATABASE_SQLSTATE) throw error;
     console.log(`Creating the database ${databaseName} and loading the gazetteer...`);
-    await runMaintenanceStatement(sql`CREATE DATABASE ${sql.identifier(databaseName)}`);
+    await createDatabase(databaseName);
   }
 }
 
