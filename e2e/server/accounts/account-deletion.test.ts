@@ -1,15 +1,10 @@
 import { describe, expect, it } from 'vitest';
 import { getOutcome } from '../support/outcomes.ts';
 import { server, useSharedServer } from '../support/test-server.ts';
-import { createAcceptedTrip, createCompletedTrip } from '../support/trips.ts';
+import { createAcceptedTrip, createCompletedTrip, settleTip } from '../support/trips.ts';
 import { createRider, signIn } from '../support/users.ts';
 
 useSharedServer();
-
-function settleTip(trip) {
-  const statement = 'INSERT INTO settlements (driver_id, amount, reference) VALUES ($1, $2, upper($3))';
-  return server.runSql(statement, [trip.driverId, trip.tip, trip.id]);
-}
 
 it.each(['rider', 'driver'])('refuses to delete a %s who is on a trip', async (role) => {
   const participants = await createAcceptedTrip();
@@ -58,6 +53,23 @@ describe("a rider's deletion", () => {
       fare: '120.00',
       tip: '16',
     });
+  });
+
+  it('erases the addresses of a history that takes several statements', async () => {
+    const { rider, trip } = await createCompletedTrip();
+    await server.runSql(
+      `INSERT INTO trips SELECT past_trip.* FROM trips, generate_series(1, 2000) n,
+        jsonb_populate_record(trips, jsonb_build_object('id', md5(n::text))) past_trip WHERE trips.id = $1`,
+      [trip.id],
+    );
+
+    await rider.deleteAccount();
+
+    const rows = await server.runSql(
+      'SELECT pickup_text, count(*) FROM trips WHERE rider_id = $1 GROUP BY 1',
+      [rider.id],
+    );
+    expect(rows).toEqual([{ pickup_text: '', count: '2001' }]);
   });
 
   it('erases their comments and keeps the stars', async () => {

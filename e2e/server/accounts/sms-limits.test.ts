@@ -1,5 +1,6 @@
 import { HOUR_MS } from '@tipahiya/shared';
 import { describe, expect, it, vi } from 'vitest';
+import { overlapRequests } from '../support/locks.ts';
 import { countOutcomes, getOutcome } from '../support/outcomes.ts';
 import { server, useServerPerTest } from '../support/test-server.ts';
 import { createAnonymousClient, createPhone, requestCode } from '../support/users.ts';
@@ -25,6 +26,18 @@ describe('the limit per IP address', () => {
 
     expect(await requestCodeThroughProxy('203.0.113.1')).toBe(429);
     expect(await requestCodeThroughProxy('203.0.113.2')).toBe(200);
+  });
+
+  it('holds under parallel requests', async () => {
+    const sendRequest = () => requestCodeThroughProxy('203.0.113.1');
+
+    const statuses = await overlapRequests(
+      'LOCK TABLE sign_in_code_requests IN SHARE MODE',
+      sendRequest,
+      sendRequest,
+    );
+
+    expect(statuses).toEqual([200, 429]);
   });
 
   it('ignores an address that the client put before the one that the proxy added', async () => {

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
+import { interruptAtTripLock } from '../support/locks.ts';
 import { getOutcome } from '../support/outcomes.ts';
 import { useSharedServer } from '../support/test-server.ts';
 import { createArrivedTrip, createSearchingTrip } from '../support/trips.ts';
-import { interruptAtTripLock } from './trip-lock.ts';
 
 useSharedServer();
 

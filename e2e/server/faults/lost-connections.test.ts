@@ -4,10 +4,10 @@ import { startTestServer } from '@tipahiya/dev-server';
 import { SEARCH_TIMEOUT_MS } from '@tipahiya/shared';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
 import { TcpProxy } from '../../../bench/src/faults/tcp-proxy.ts';
+import { interruptAtTripLock } from '../support/locks.ts';
 import { getOutcome } from '../support/outcomes.ts';
 import { server, useServerPerTest } from '../support/test-server.ts';
 import { createSearchingTrip } from '../support/trips.ts';
-import { interruptAtTripLock } from './trip-lock.ts';
 
 // These tests wait for PostgreSQL's timeouts, which the fake clock cannot advance.
 const POLL_OPTIONS = { timeout: 40_000, interval: 500 };

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createIsolatedPoint, createTrack, moveNorth } from './geography.ts';
+import { server } from './test-server.ts';
 import { createOnlineDriver, createRider } from './users.ts';
 
 /** Returns the request for a 4 km auto trip from `pickup`, at the initial tip rate. */
@@ -48,4 +49,9 @@ export async function createCompletedTrip({ fare = '120', distanceKm = 5.4, ...o
   const { rider, driver, trip } = await createTripInProgress(options);
   const track = createTrack({ start: trip.pickup, distanceKm });
   return { rider, driver, trip: await driver.completeTrip(trip.id, { fare, track }) };
+}
+
+export function settleTip(trip) {
+  const statement = 'INSERT INTO settlements (driver_id, amount, reference) VALUES ($1, $2, upper($3))';
+  return server.runSql(statement, [trip.driverId, trip.tip, trip.id]);
 }

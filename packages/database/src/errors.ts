@@ -1,6 +1,7 @@
 import { DrizzleQueryError } from 'drizzle-orm';
 import pg from 'pg';
 
+const FOREIGN_KEY_VIOLATION_SQLSTATE = '23503';
 const UNIQUE_VIOLATION_SQLSTATE = '23505';
 // Connection failure, refused login, missing database, exhausted resources, not accepting connections, and
 // shutdown or statement timeout.
@@ -24,6 +25,10 @@ export class DatabaseConnectionError extends Error {
 export function findPostgresError(error: unknown): pg.DatabaseError | undefined {
   if (error instanceof pg.DatabaseError) return error;
   return error instanceof Error ? findPostgresError(error.cause) : undefined;
+}
+
+export function isForeignKeyViolation(error: unknown): boolean {
+  return findPostgresError(error)?.code === FOREIGN_KEY_VIOLATION_SQLSTATE;
 }
 
 export function isUniqueViolation(error: unknown): boolean {

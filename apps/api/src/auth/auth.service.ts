@@ -12,7 +12,7 @@ import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
 import { deleteSession, deleteUserSessions, type Session } from '../sessions/sessions.repository.ts';
 import { SessionsService } from '../sessions/sessions.service.ts';
 import { mapUser } from '../users/user.mapper.ts';
-import { findUserByPhone, insertUser, lockUser, updateUser } from '../users/users.repository.ts';
+import { lockOrInsertUser, lockUser, updateUser } from '../users/users.repository.ts';
 import { SignInCodesService } from './sign-in-codes.service.ts';
 
 /** A driver has one session at a time, so that two phones never report two positions. */
@@ -31,7 +31,7 @@ export class AuthService {
       const isCodeValid = await this.signInCodesService.consumeCode(transaction, phone, code);
       if (!isCodeValid) return null;
 
-      const user = (await findUserByPhone(transaction, phone)) ?? (await insertUser(transaction, phone));
+      const user = await lockOrInsertUser(transaction, phone);
       const revokedTokenHashes = user.role === 'driver' ? await deleteUserSessions(transaction, user.id) : [];
       const token = await this.sessionsService.createSession(transaction, user.id);
       return { user, token, revokedTokenHashes };
@@ -42,21 +42,21 @@ export class AuthService {
     return { token: result.token, user: mapUser(result.user) };
   }
 
-  async setRole(session: Session, { role, name }: SetRoleRequest): Promise<User> {
-    const user = await this.database.runTransaction(async (transaction) => {
-      const currentUser = await lockUser(transaction, session.userId);
-      return currentUser.role === null
-        ? updateUser(transaction, currentUser.id, { role, name })
-        : currentUser;
-    });
-    if (user.role !== role)
-      throw new ApiError('ROLE_ALREADY_SET', `cannot set role ${role}: the user has the other role`);
+  async setRole({ userId, tokenHash }: Session, { role, name }: SetRoleRequest): Promise<User> {
+    const result = await this.database.runTransaction(async (transaction) => {
+      const user = await lockUser(transaction, userId);
+      if (user.role === role) return { user, revokedTokenHashes: [] };
+      if (user.role !== null) {
+        throw new ApiError('ROLE_ALREADY_SET', `cannot set role ${role}: the role is already ${user.role}`);
+      }
 
-    if (role === 'driver') {
-      const revokedTokenHashes = await deleteUserSessions(this.database.executor, user.id, session.tokenHash);
-      this.realtimeGateway.disconnectSessions(revokedTokenHashes);
-    }
-    return mapUser(user);
+      const revokedTokenHashes =
+        role === 'driver' ? await deleteUserSessions(transaction, userId, tokenHash) : [];
+      return { user: await updateUser(transaction, userId, { role, name }), revokedTokenHashes };
+    });
+
+    this.realtimeGateway.disconnectSessions(result.revokedTokenHashes);
+    return mapUser(result.user);
   }
 
   async signOut(session: Session): Promise<void> {

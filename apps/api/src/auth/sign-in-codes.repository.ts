@@ -5,7 +5,7 @@ import {
   type Executor,
   type SignInCodeRow,
 } from '@tipahiya/database';
-import { and, desc, eq, gt, type SQL } from 'drizzle-orm';
+import { and, desc, eq, gt, sql, type SQL } from 'drizzle-orm';
 
 export async function lockSignInCode(
   transaction: Executor,
@@ -55,6 +55,11 @@ export async function updateSignInCode(
 
 export async function deleteSignInCode(executor: Executor, phone: string): Promise<void> {
   await executor.delete(signInCodes).where(eq(signInCodes.phone, phone));
+}
+
+/** Makes other code requests from the same address wait until `transaction` ends. */
+export async function lockIpAddress(transaction: Executor, ipAddressHash: string): Promise<void> {
+  await transaction.execute(sql`SELECT pg_advisory_xact_lock(hashtextextended(${ipAddressHash}, 0))`);
 }
 
 export type CodeRequester = { phone: string } | { ipAddressHash: string };

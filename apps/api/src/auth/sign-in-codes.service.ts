@@ -24,6 +24,7 @@ import {
   deleteSignInCode,
   findCodeRequestTime,
   insertCodeRequest,
+  lockIpAddress,
   lockOrInsertSignInCode,
   lockSignInCode,
   saveCodeHash,
@@ -120,6 +121,7 @@ export class SignInCodesService {
     ];
     return this.database.runTransaction(async (transaction) => {
       assertNotLocked(await lockOrInsertSignInCode(transaction, phone, now), now);
+      await lockIpAddress(transaction, ipAddressHash);
       for (const limit of limits) await assertWithinLimit(transaction, limit, now);
       return insertCodeRequest(transaction, { phone, ipAddressHash, requestedAt: now });
     });

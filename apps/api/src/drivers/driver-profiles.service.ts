@@ -3,7 +3,7 @@ import { Database } from '@tipahiya/database';
 import { ApiError, type DriverProfile, type SaveDriverProfileRequest } from '@tipahiya/shared';
 import { Clock } from '../common/clock.ts';
 import { assertNoActiveTrip } from '../trips/trip-assertions.ts';
-import { updateUser } from '../users/users.repository.ts';
+import { lockUser, updateUser } from '../users/users.repository.ts';
 import { deletePhoto, findPhoto, insertPhoto } from './driver-photos.repository.ts';
 import { mapDriverProfile } from './driver.mapper.ts';
 import {
@@ -52,6 +52,7 @@ export class DriverProfilesService {
   /** Requests verification, unless a verified driver has changed nothing. */
   async saveProfile(driverId: string, request: SaveDriverProfileRequest): Promise<DriverProfile> {
     await this.database.runTransaction(async (transaction) => {
+      await lockUser(transaction, driverId);
       await lockDriverProfile(transaction, driverId);
       await assertNoActiveTrip(transaction, driverId, 'edit the profile');
       const details = await findDriverDetails(transaction, driverId);

@@ -17,6 +17,7 @@ import { createTripNotFoundError } from '../trips/trip-assertions.ts';
 import { findTripDetails, getTripDetails } from '../trips/trip-details.repository.ts';
 import { mapTrip } from '../trips/trip.mapper.ts';
 import { TripPublisher } from '../trips/trip.publisher.ts';
+import { lockUser } from '../users/users.repository.ts';
 import { runSearchRound } from './search-round.ts';
 import { insertTrip, type NewTrip } from './searches.repository.ts';
 
@@ -57,6 +58,7 @@ export class TripCreationService {
 
     const now = this.clock.getCurrentTime();
     const result = await this.database.runTransaction(async (transaction) => {
+      await lockUser(transaction, riderId);
       const trip = await insertTrip(transaction, buildTripRow(riderId, request, now));
       if (!trip) return null;
       // Checked after the insert, so that a repeated request still succeeds after a rate change.

@@ -1,11 +1,6 @@
 import { driverProfiles, ratings, type Executor, type RatingRow } from '@tipahiya/database';
 import { eq, sql } from 'drizzle-orm';
 
-export async function findRating(executor: Executor, tripId: string): Promise<RatingRow | undefined> {
-  const [rating] = await executor.select().from(ratings).where(eq(ratings.tripId, tripId));
-  return rating;
-}
-
 export async function insertRating(executor: Executor, rating: RatingRow): Promise<void> {
   await executor.insert(ratings).values(rating);
 }

@@ -2,10 +2,11 @@ import { Injectable } from '@nestjs/common';
 import { Database, type RatingRow } from '@tipahiya/database';
 import { ApiError, type CreateRatingRequest, type Rating } from '@tipahiya/shared';
 import { Clock } from '../common/clock.ts';
-import { lockOwnTrip } from '../trips/trip-assertions.ts';
+import { getOwnTripDetails } from '../trips/trip-assertions.ts';
 import { updateTrip } from '../trips/trips.repository.ts';
+import { lockUser } from '../users/users.repository.ts';
 import { mapRating } from './rating.mapper.ts';
-import { addDriverStars, findRating, insertRating } from './ratings.repository.ts';
+import { addDriverStars, insertRating } from './ratings.repository.ts';
 
 function isSameRating(first: RatingRow, second: RatingRow): boolean {
   return (
@@ -31,7 +32,9 @@ export class RatingsService {
     };
 
     return this.database.runTransaction(async (transaction) => {
-      const trip = await lockOwnTrip(transaction, riderId, request.tripId);
+      await lockUser(transaction, riderId);
+      // A completed trip needs no lock, and locking it before the driver's profile could deadlock.
+      const { trip, rating: storedRating } = await getOwnTripDetails(transaction, riderId, request.tripId);
       if (trip.status !== 'completed' || trip.driverId === null) {
         throw new ApiError(
           'INVALID_TRIP_STATUS',
@@ -39,7 +42,6 @@ export class RatingsService {
         );
       }
 
-      const storedRating = await findRating(transaction, trip.id);
       if (storedRating) {
         if (isSameRating(storedRating, rating)) return mapRating(storedRating);
         throw new ApiError('TRIP_ALREADY_RATED', `trip ${trip.id} already has a different rating`);

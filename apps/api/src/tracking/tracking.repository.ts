@@ -1,4 +1,10 @@
-import { ACTIVE_TRIP_DRIVER_ID, trips, type Executor, type TripRow } from '@tipahiya/database';
+import {
+  ACTIVE_TRIP_DRIVER_ID,
+  isForeignKeyViolation,
+  trips,
+  type Executor,
+  type TripRow,
+} from '@tipahiya/database';
 import type { Coordinates } from '@tipahiya/shared';
 import { and, eq, not, sql } from 'drizzle-orm';
 
@@ -12,11 +18,8 @@ export type TrackedTrip = Pick<
   'id' | 'version' | 'riderId' | 'vehicleNo' | 'status' | 'pickupLat' | 'pickupLng' | 'nearbyNotified'
 > & { driverId: string };
 
-/**
- * Stores one ping per driver, and returns the active trips of those drivers. The rows are written in the order of
- * their key, so that two concurrent batches cannot deadlock. A ping from a user with no driver profile is dropped.
- */
-export async function storePings(executor: Executor, pings: Ping[]): Promise<TrackedTrip[]> {
+/** The rows are written in the order of their key, so that two concurrent batches cannot deadlock. */
+async function upsertLocations(executor: Executor, pings: Ping[]): Promise<TrackedTrip[]> {
   const driverIds = sql`${sql.param(pings.map((ping) => ping.driverId))}::uuid[]`;
   const { rows } = await executor.execute<TrackedTrip>(sql`
     WITH stored AS (
@@ -37,6 +40,20 @@ export async function storePings(executor: Executor, pings: Ping[]): Promise<Tra
     FROM trips
     WHERE ${ACTIVE_TRIP_DRIVER_ID} = ANY(${driverIds})`);
   return rows;
+}
+
+/**
+ * Stores one ping per driver, and returns the active trips of those drivers. A ping from a user with no driver
+ * profile is dropped.
+ */
+export async function storePings(executor: Executor, pings: Ping[]): Promise<TrackedTrip[]> {
+  try {
+    return await upsertLocations(executor, pings);
+  } catch (error) {
+    if (!isForeignKeyViolation(error)) throw error;
+    // One of the profiles was deleted during the statement. The next statement no longer sees it.
+    return storePings(executor, pings);
+  }
 }
 
 /** Returns true for the one caller that sets the flag. */

@@ -1,8 +1,7 @@
 import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
 import { updateUserRequestSchema, userSchema, type UpdateUserRequest, type User } from '@tipahiya/shared';
 import { RespondWith, RespondWithNoContent } from '../common/response.decorators.ts';
-import { CurrentSession, CurrentUserId, RequireRole } from '../sessions/access.decorators.ts';
-import type { Session } from '../sessions/sessions.repository.ts';
+import { CurrentUserId, RequireRole } from '../sessions/access.decorators.ts';
 import { UsersService } from './users.service.ts';
 
 @Controller('users/me')
@@ -28,7 +27,7 @@ export class UsersController {
 
   @Delete()
   @RespondWithNoContent()
-  deleteAccount(@CurrentSession() session: Session): Promise<void> {
-    return this.usersService.deleteAccount(session);
+  deleteAccount(@CurrentUserId() userId: string): Promise<void> {
+    return this.usersService.deleteAccount(userId);
   }
 }

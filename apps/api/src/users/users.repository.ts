@@ -1,13 +1,28 @@
-import { getOnlyRow, users, type Executor, type UserRow } from '@tipahiya/database';
-import { eq } from 'drizzle-orm';
+import { defineStatement, getOnlyRow, users, type Executor, type UserRow } from '@tipahiya/database';
+import { ApiError } from '@tipahiya/shared';
+import { eq, sql } from 'drizzle-orm';
 
 export async function getUser(executor: Executor, userId: string): Promise<UserRow> {
   return getOnlyRow(await executor.select().from(users).where(eq(users.id, userId)));
 }
 
-/** The lock also delays inserts of rows that reference the user, such as a new trip. */
+const getLockUserStatement = defineStatement((executor) =>
+  executor
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update')
+    .prepare('lock_user'),
+);
+
+/**
+ * A transaction that stores personal data calls this first, so that a request which was authenticated before the
+ * account's deletion stores nothing after it.
+ */
 export async function lockUser(transaction: Executor, userId: string): Promise<UserRow> {
-  return getOnlyRow(await transaction.select().from(users).where(eq(users.id, userId)).for('update'));
+  const user = getOnlyRow(await getLockUserStatement(transaction).execute({ userId }));
+  if (user.deletedAt) throw new ApiError('UNAUTHENTICATED', `user ${userId} is deleted`);
+  return user;
 }
 
 export async function findUserByPhone(executor: Executor, phone: string): Promise<UserRow | undefined> {
@@ -15,8 +30,9 @@ export async function findUserByPhone(executor: Executor, phone: string): Promis
   return user;
 }
 
-export async function insertUser(executor: Executor, phone: string): Promise<UserRow> {
-  return getOnlyRow(await executor.insert(users).values({ phone }).returning());
+export async function lockOrInsertUser(transaction: Executor, phone: string): Promise<UserRow> {
+  const [user] = await transaction.select().from(users).where(eq(users.phone, phone)).for('no key update');
+  return user ?? getOnlyRow(await transaction.insert(users).values({ phone }).returning());
 }
 
 export async function updateUser(

@@ -6,14 +6,13 @@ import { getTipBalance } from '../balances/balances.repository.ts';
 import { Clock } from '../common/clock.ts';
 import { lockDriverProfile } from '../drivers/drivers.repository.ts';
 import { RealtimeGateway } from '../realtime/realtime.gateway.ts';
-import { deleteUserSessions, type Session } from '../sessions/sessions.repository.ts';
+import { deleteUserSessions } from '../sessions/sessions.repository.ts';
 import { assertNoActiveTrip } from '../trips/trip-assertions.ts';
 import { eraseDriverData, eraseRiderData } from './personal-data.repository.ts';
 import { mapUser } from './user.mapper.ts';
 import { getUser, lockUser, updateUser } from './users.repository.ts';
 
 async function eraseRider(transaction: Executor, riderId: string): Promise<void> {
-  await lockUser(transaction, riderId);
   await assertNoActiveTrip(transaction, riderId, 'delete the account');
   await eraseRiderData(transaction, riderId);
 }
@@ -44,12 +43,16 @@ export class UsersService {
     return mapUser(await getUser(this.database.executor, userId));
   }
 
-  async renameUser(userId: string, name: string): Promise<User> {
-    return mapUser(await updateUser(this.database.executor, userId, { name }));
+  renameUser(userId: string, name: string): Promise<User> {
+    return this.database.runTransaction(async (transaction) => {
+      await lockUser(transaction, userId);
+      return mapUser(await updateUser(transaction, userId, { name }));
+    });
   }
 
-  async deleteAccount({ userId, role }: Session): Promise<void> {
+  async deleteAccount(userId: string): Promise<void> {
     const revokedTokenHashes = await this.database.runTransaction(async (transaction) => {
+      const { role } = await lockUser(transaction, userId);
       if (role === 'rider') await eraseRider(transaction, userId);
       if (role === 'driver') await eraseDriver(transaction, userId);
       await updateUser(transaction, userId, {
