@@ -8,7 +8,6 @@ import {
   type PreparableQuery,
   type TripRow,
 } from '@tipahiya/database';
-import type { PreviousHail } from '@tipahiya/shared';
 import { and, eq, gt, lte, sql, type SQL } from 'drizzle-orm';
 
 export type HailRecipient = Pick<HailRow, 'id' | 'driverId' | 'pickupDistanceKm'>;
@@ -21,6 +20,7 @@ export interface HailBatch {
   recipients: HailRecipient[];
 }
 
+export type TripHail = Pick<HailRow, 'driverId' | 'response' | 'expiresAt'>;
 export type ExpiredHail = Pick<HailRow, 'id' | 'tripId' | 'driverId'>;
 
 const IS_OPEN_HAIL = and(IS_PENDING_HAIL, gt(hails.expiresAt, sql.placeholder('now')));
@@ -75,9 +75,9 @@ export async function listPendingHails(
   return rows.filter(({ trip }) => trip.status === 'searching');
 }
 
-export function listTripHails(executor: Executor, tripId: string): Promise<PreviousHail[]> {
+export function listTripHails(executor: Executor, tripId: string): Promise<TripHail[]> {
   return executor
-    .select({ driverId: hails.driverId, response: hails.response })
+    .select({ driverId: hails.driverId, response: hails.response, expiresAt: hails.expiresAt })
     .from(hails)
     .where(eq(hails.tripId, tripId));
 }

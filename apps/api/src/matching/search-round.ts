@@ -9,19 +9,18 @@ import {
   roundDistanceKm,
   SEARCH_ROUND_INTERVAL_MS,
   WIDENED_SEARCH_RADIUS_KM,
-  type PreviousHail,
 } from '@tipahiya/shared';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
-import { insertHails, type HailBatch } from '../hails/hails.repository.ts';
+import { insertHails, type HailBatch, type TripHail } from '../hails/hails.repository.ts';
 import { updateTrip } from '../trips/trips.repository.ts';
 import { listNearbyDrivers, type NearbyDriver } from './nearby-drivers.repository.ts';
 
 export interface SearchRound {
   /** Locked by the transaction that runs the round. */
   trip: TripRow;
-  previousHails: PreviousHail[];
+  previousHails: TripHail[];
   now: Date;
 }
 
@@ -59,6 +58,22 @@ async function selectDrivers(executor: Executor, round: SearchRound): Promise<Dr
   };
 }
 
+/**
+ * Intervals count from the start of the search, so that the scheduler's delays do not add up and cost the last round.
+ * The hails of a delayed round time out between two intervals, and get a round of their own.
+ */
+function calculateNextRoundTime({ trip, previousHails, now }: SearchRound): Date {
+  const delayMs = (now.getTime() - trip.createdAt.getTime()) % SEARCH_ROUND_INTERVAL_MS;
+  const hailExpiries = previousHails
+    .filter((hail) => hail.response === 'pending')
+    .map((hail) => hail.expiresAt);
+  return min([
+    addMilliseconds(now, SEARCH_ROUND_INTERVAL_MS - delayMs),
+    ...hailExpiries,
+    trip.searchExpiresAt,
+  ]);
+}
+
 /** Hails every eligible driver who holds no pending hail for the trip, and schedules the next round. */
 export async function runSearchRound(transaction: Executor, round: SearchRound): Promise<HailBatch> {
   const { trip, previousHails, now } = round;
@@ -81,7 +96,7 @@ export async function runSearchRound(transaction: Executor, round: SearchRound):
   await updateTrip(transaction, trip.id, {
     hailedDriverCount: hailedDriverIds.size,
     searchRadiusWidened,
-    nextSearchRoundAt: min([addMilliseconds(now, SEARCH_ROUND_INTERVAL_MS), trip.searchExpiresAt]),
+    nextSearchRoundAt: calculateNextRoundTime(round),
   });
   return batch;
 }
