@@ -30,6 +30,9 @@ await runEntryPoint(async () => {
     createGeocoder: (database) => new GazetteerGeocoder(database),
   });
   server.enableShutdownHooks(['SIGINT', 'SIGTERM'], { useProcessExit: true });
-  await server.listen(config.PORT, config.HOST);
+  await server.init();
+  await server.listen(config.PORT, config.HOST).catch((error: unknown) => {
+    throw new StartupError(`cannot listen on HOST ${config.HOST} and PORT ${config.PORT}: ${String(error)}`);
+  });
   server.get<Logger>(LOGGER).info({ url: await server.getUrl() }, 'listening');
 });

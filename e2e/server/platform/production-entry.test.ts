@@ -1,5 +1,6 @@
 import { spawn } from 'node:child_process';
 import { once } from 'node:events';
+import { createServer } from 'node:net';
 import { text } from 'node:stream/consumers';
 import { fileURLToPath } from 'node:url';
 import { createTemporaryDatabase, DEVELOPMENT_SETTINGS } from '@tipahiya/dev-server';
@@ -41,6 +42,18 @@ it('refuses to start beside another server without REDIS_URL', async () => {
   const result = await waitForExit(spawnProductionServer());
 
   expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining('set REDIS_URL') });
+});
+
+it('refuses to start on a port that is in use, and names the setting', async () => {
+  await server.stop();
+  const listener = createServer().listen(0, '127.0.0.1');
+  onTestFinished(() => void listener.close());
+  await once(listener, 'listening');
+  const { port } = listener.address();
+
+  const result = await waitForExit(spawnProductionServer({ PORT: String(port) }));
+
+  expect(result).toEqual({ exitCode: 1, stderr: expect.stringContaining(`and PORT ${port}`) });
 });
 
 // Windows has no signals: kill() ends a process at once.
