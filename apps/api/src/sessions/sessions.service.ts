@@ -17,7 +17,7 @@ import {
 const SESSION_TTL_MS = 90 * DAY_MS;
 const RENEWAL_INTERVAL_MS = DAY_MS;
 
-export function hashSessionToken(token: string): string {
+function hashSessionToken(token: string): string {
   return hash('sha256', token, 'base64url');
 }
 

@@ -8,7 +8,7 @@ export function createTripNotFoundError(tripId: string): ApiError {
   return new ApiError('NOT_FOUND', `the user has no trip ${tripId}`);
 }
 
-export function isTripParticipant(trip: TripRow, userId: string): boolean {
+function isTripParticipant(trip: TripRow, userId: string): boolean {
   return trip.riderId === userId || trip.driverId === userId;
 }
 

@@ -27,7 +27,7 @@ export async function lockTrip(transaction: Executor, tripId: string): Promise<T
 const getActiveTripStatement = defineStatement((executor) => {
   const userId = sql.placeholder('userId');
   return executor
-    .select({ id: trips.id, version: trips.version })
+    .select({ id: trips.id })
     .from(trips)
     .where(or(eq(ACTIVE_TRIP_RIDER_ID, userId), eq(ACTIVE_TRIP_DRIVER_ID, userId)))
     .prepare('find_active_trip');
@@ -36,7 +36,7 @@ const getActiveTripStatement = defineStatement((executor) => {
 export async function findActiveTrip(
   executor: Executor,
   userId: string,
-): Promise<Pick<TripRow, 'id' | 'version'> | undefined> {
+): Promise<Pick<TripRow, 'id'> | undefined> {
   const [trip] = await getActiveTripStatement(executor).execute({ userId });
   return trip;
 }

@@ -4,7 +4,6 @@ export const outboxEventKindEnum = pgEnum('outbox_event_kind', [
   'verification_changed',
   'trip_cancelled_by_system',
 ]);
-export type OutboxEventKind = (typeof outboxEventKindEnum.enumValues)[number];
 
 /**
  * Changes that a server process has yet to publish. Triggers insert the rows, so that a change made in the database

@@ -31,7 +31,6 @@ export const distanceSourceEnum = pgEnum('distance_source', DISTANCE_SOURCES);
 // Predicates of the partial indexes. They hold literals because a generic plan cannot match a parameter to one.
 export const IS_ACTIVE_TRIP = sql.raw(`"trips"."status" IN ('${ACTIVE_TRIP_STATUSES.join("', '")}')`);
 export const IS_SEARCHING_TRIP = sql.raw(`"trips"."status" = 'searching'`);
-export const IS_COMPLETED_TRIP = sql.raw(`"trips"."status" = 'completed'`);
 
 // Null once the trip has ended. Look up a user's active trip by these and not by IS_ACTIVE_TRIP: with statistics from a
 // quiet hour, the planner expects no active trips and reads all of them.
