@@ -1,9 +1,9 @@
 import { ApiClient } from '@tipahiya/api-client';
 import { Database } from '@tipahiya/database';
 import { startTestServer } from '@tipahiya/dev-server';
+import { TcpProxy } from '@tipahiya/dev-server/tcp-proxy';
 import { SEARCH_TIMEOUT_MS } from '@tipahiya/shared';
 import { afterEach, beforeEach, expect, it, onTestFinished } from 'vitest';
-import { TcpProxy } from '../../../bench/src/faults/tcp-proxy.ts';
 import { interruptAtTripLock } from '../support/locks.ts';
 import { getOutcome } from '../support/outcomes.ts';
 import { server, useServerPerTest } from '../support/test-server.ts';

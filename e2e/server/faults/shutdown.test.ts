@@ -1,6 +1,6 @@
 import { ApiClient } from '@tipahiya/api-client';
+import { TcpProxy } from '@tipahiya/dev-server/tcp-proxy';
 import { expect, it, onTestFinished } from 'vitest';
-import { TcpProxy } from '../../../bench/src/faults/tcp-proxy.ts';
 import { recordEvents } from '../support/sockets.ts';
 import { server, useServerPerTest } from '../support/test-server.ts';
 import { createRider } from '../support/users.ts';
