@@ -21,6 +21,15 @@ it.each([
   expect(calculateDistanceKm(result, expectedPoint)).toBeLessThan(1.5);
 });
 
+it.each([
+  ['koramangala 6th block', 'Koramangala VI Block', ORIGIN],
+  ['gondavale bk', 'Gondavale BK', { lat: 17.68, lng: 74.02 }],
+])('expands "Bk" only after a numeral: "%s" finds %s', async (query, expectedName, origin) => {
+  const [result] = await rider.searchAddresses(query, origin);
+
+  expect(result.name).toBe(expectedName);
+});
+
 it('loads the bundled data only once', async () => {
   expect(await loadBundledGazetteer(server.database)).toBe(0);
 });
