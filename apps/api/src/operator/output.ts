@@ -1,4 +1,3 @@
-import Table from 'cli-table3';
 import { Decimal } from 'decimal.js';
 
 type Cell = string | number | null;
@@ -6,31 +5,8 @@ type Cell = string | number | null;
 /** Maps each heading to the cell of a row. Put users' text last: terminals differ on the width of Indian scripts. */
 export type Columns<Row> = Record<string, (row: Row) => Cell>;
 
-// The layout time of cli-table3 grows with the square of the row count, so a long table is printed in pages.
-const PAGE_ROW_COUNT = 200;
 const NUMBER_PATTERN = /^-?₹?[\d,.]+(%| s| km)?$/;
 const CONTROL_CHARACTER_PATTERN = /[\p{Cc}\p{Bidi_Control}\p{Zl}\p{Zp}]/gu;
-
-const BORDER_NAMES = [
-  'top',
-  'top-mid',
-  'top-left',
-  'top-right',
-  'bottom',
-  'bottom-mid',
-  'bottom-left',
-  'bottom-right',
-  'left',
-  'left-mid',
-  'mid',
-  'mid-mid',
-  'right',
-  'right-mid',
-];
-const TABLE_OPTIONS: Table.TableConstructorOptions = {
-  chars: { ...Object.fromEntries(BORDER_NAMES.map((name) => [name, ''])), middle: '  ' },
-  style: { head: [], border: [], 'padding-left': 0, 'padding-right': 0 },
-};
 
 const rupeeFormat = new Intl.NumberFormat('en-IN', { style: 'currency', currency: 'INR' });
 
@@ -51,38 +27,40 @@ function formatCell(cell: Cell): string {
   return cell === null || cell === '' ? '-' : removeControlCharacters(String(cell));
 }
 
-function printRows(rows: string[][], options?: Table.TableConstructorOptions): void {
-  const table = new Table({ ...TABLE_OPTIONS, ...options });
-  table.push(...rows);
-  console.log(
-    table
-      .toString()
-      .split('\n')
-      .map((line) => line.trimEnd())
-      .join('\n'),
-  );
+/** Pads the lines of one column to the same length. A column of numbers is aligned to the right. */
+function padColumn(headingLines: string[], cells: string[]): string[] {
+  const lines = [...headingLines, ...cells];
+  const width = lines.reduce((maxLength, line) => Math.max(maxLength, line.length), 0);
+  const values = cells.filter((cell) => cell !== '-');
+  const isNumeric = values.length > 0 && values.every((cell) => NUMBER_PATTERN.test(cell));
+  return lines.map((line) => (isNumeric ? line.padStart(width) : line.padEnd(width)));
 }
 
-function chooseAlignment(rows: string[][], columnIndex: number): Table.HorizontalAlignment {
-  const cells = rows.map((row) => row[columnIndex] ?? '-').filter((cell) => cell !== '-');
-  return cells.length > 0 && cells.every((cell) => NUMBER_PATTERN.test(cell)) ? 'right' : 'left';
+/** Plain padding, because the layout of cli-table3 takes over ten seconds for a row per driver of a large city. */
+function printColumns(columns: string[][]): void {
+  const [firstColumn = []] = columns;
+  const lines = firstColumn.map((_cell, lineIndex) => columns.map((column) => column[lineIndex]).join('  '));
+  console.log(lines.map((line) => line.trimEnd()).join('\n'));
 }
 
 export function printTable<Row>(rows: Row[], columns: Columns<Row>, emptyMessage = 'None.'): void {
-  if (rows.length === 0) console.log(emptyMessage);
-  const head = Object.keys(columns);
-  const cellRows = rows.map((row) => Object.values(columns).map((getCell) => formatCell(getCell(row))));
-
-  for (let index = 0; index < rows.length; index += PAGE_ROW_COUNT) {
-    const page = cellRows.slice(index, index + PAGE_ROW_COUNT);
-    printRows(page, {
-      head,
-      colAligns: head.map((_heading, columnIndex) => chooseAlignment(page, columnIndex)),
-    });
+  if (rows.length === 0) {
+    console.log(emptyMessage);
+    return;
   }
+
+  const headingLineCount = Math.max(...Object.keys(columns).map((heading) => heading.split('\n').length));
+  const paddedColumns = Object.entries(columns).map(([heading, getCell]) => {
+    const headingLines = Array.from(
+      { length: headingLineCount },
+      (_, index) => heading.split('\n')[index] ?? '',
+    );
+    return padColumn(headingLines, rows.map(getCell).map(formatCell));
+  });
+  printColumns(paddedColumns);
 }
 
 /** Prints one label and value on each line. */
 export function printFields(fields: Record<string, Cell>): void {
-  printRows(Object.entries(fields).map(([label, value]) => [label, formatCell(value)]));
+  printColumns([padColumn([], Object.keys(fields)), Object.values(fields).map(formatCell)]);
 }
