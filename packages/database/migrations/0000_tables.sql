@@ -1,5 +1,6 @@
 CREATE TYPE "public"."mode" AS ENUM('auto', 'taxi', 'ac_cab');--> statement-breakpoint
 CREATE TYPE "public"."verification" AS ENUM('pending', 'verified', 'rejected');--> statement-breakpoint
+CREATE TYPE "public"."place_kind" AS ENUM('city', 'locality', 'post_office', 'pin_code', 'airport', 'railway_station', 'metro_station', 'bus_station', 'bus_stop', 'road', 'hospital', 'mall', 'other');--> statement-breakpoint
 CREATE TYPE "public"."hail_response" AS ENUM('pending', 'accepted', 'ignored', 'expired');--> statement-breakpoint
 CREATE TYPE "public"."outbox_event_kind" AS ENUM('verification_changed', 'trip_cancelled_by_system');--> statement-breakpoint
 CREATE TYPE "public"."sms_category" AS ENUM('sign_in', 'trip');--> statement-breakpoint
@@ -73,6 +74,30 @@ CREATE TABLE "favourite_routes" (
 	CONSTRAINT "favourite_routes_label_length" CHECK (char_length("favourite_routes"."label") BETWEEN 1 AND 40),
 	CONSTRAINT "favourite_routes_pickup_range" CHECK ("favourite_routes"."pickup_lat" BETWEEN -90 AND 90 AND "favourite_routes"."pickup_lng" BETWEEN -180 AND 180),
 	CONSTRAINT "favourite_routes_drop_range" CHECK ("favourite_routes"."drop_lat" BETWEEN -90 AND 90 AND "favourite_routes"."drop_lng" BETWEEN -180 AND 180)
+);
+--> statement-breakpoint
+CREATE TABLE "gazetteer_places" (
+	"id" integer PRIMARY KEY GENERATED ALWAYS AS IDENTITY (sequence name "gazetteer_places_id_seq" INCREMENT BY 1 MINVALUE 1 MAXVALUE 2147483647 START WITH 1 CACHE 1),
+	"source" text NOT NULL,
+	"name" text NOT NULL,
+	"kind" "place_kind" NOT NULL,
+	"importance" real NOT NULL,
+	"district" text,
+	"lat" double precision NOT NULL,
+	"lng" double precision NOT NULL,
+	"cell" integer GENERATED ALWAYS AS (floor(lat * 50)::integer * 18000 + floor(lng * 50)::integer) STORED NOT NULL,
+	"search_names" text[] NOT NULL,
+	"word_count" smallint NOT NULL,
+	"search_words" "tsvector" NOT NULL,
+	CONSTRAINT "gazetteer_places_coordinates_range" CHECK ("gazetteer_places"."lat" BETWEEN -90 AND 90 AND "gazetteer_places"."lng" BETWEEN -180 AND 180)
+);
+--> statement-breakpoint
+CREATE TABLE "gazetteer_words" (
+	"word" text NOT NULL,
+	"phonetic_key" text NOT NULL,
+	"lat_degree" smallint NOT NULL,
+	"lng_degree" smallint NOT NULL,
+	CONSTRAINT "gazetteer_words_word_lat_degree_lng_degree_pk" PRIMARY KEY("word","lat_degree","lng_degree")
 );
 --> statement-breakpoint
 CREATE TABLE "hails" (
@@ -248,6 +273,9 @@ CREATE INDEX "driver_profiles_vehicle_no_index" ON "driver_profiles" USING btree
 CREATE INDEX "driver_profiles_photo_id_index" ON "driver_profiles" USING btree ("photo_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "favourite_addresses_unique_label" ON "favourite_addresses" USING btree ("rider_id","label_key");--> statement-breakpoint
 CREATE UNIQUE INDEX "favourite_routes_unique_label" ON "favourite_routes" USING btree ("rider_id","label_key");--> statement-breakpoint
+CREATE INDEX "gazetteer_places_search_words_index" ON "gazetteer_places" USING gin ("search_words");--> statement-breakpoint
+CREATE INDEX "gazetteer_places_cell_index" ON "gazetteer_places" USING btree ("cell");--> statement-breakpoint
+CREATE INDEX "gazetteer_words_phonetic_key_lat_degree_lng_degree_index" ON "gazetteer_words" USING btree ("phonetic_key" text_pattern_ops,"lat_degree","lng_degree");--> statement-breakpoint
 CREATE INDEX "hails_trip_id_index" ON "hails" USING btree ("trip_id");--> statement-breakpoint
 CREATE INDEX "hails_driver_id_expires_at_index" ON "hails" USING btree ("driver_id","expires_at");--> statement-breakpoint
 CREATE INDEX "hails_sent_at_index" ON "hails" USING btree ("sent_at");--> statement-breakpoint
@@ -257,9 +285,9 @@ CREATE INDEX "settlements_driver_id_settled_at_index" ON "settlements" USING btr
 CREATE INDEX "sign_in_code_requests_phone_requested_at_index" ON "sign_in_code_requests" USING btree ("phone","requested_at");--> statement-breakpoint
 CREATE INDEX "sign_in_code_requests_ip_address_hash_requested_at_index" ON "sign_in_code_requests" USING btree ("ip_address_hash","requested_at");--> statement-breakpoint
 CREATE INDEX "sign_in_codes_expires_at_index" ON "sign_in_codes" USING btree ("expires_at");--> statement-breakpoint
-CREATE UNIQUE INDEX "trips_one_active_per_rider" ON "trips" USING btree ("rider_id") WHERE "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress');--> statement-breakpoint
-CREATE UNIQUE INDEX "trips_one_active_per_driver" ON "trips" USING btree ("driver_id") WHERE "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress');--> statement-breakpoint
-CREATE INDEX "trips_search_round_index" ON "trips" USING btree ("next_search_round_at") WHERE "trips"."status" = 'searching';--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_one_active_per_rider" ON "trips" USING btree ((CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."rider_id" END)) WHERE (CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."rider_id" END) is not null;--> statement-breakpoint
+CREATE UNIQUE INDEX "trips_one_active_per_driver" ON "trips" USING btree ((CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."driver_id" END)) WHERE (CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."driver_id" END) is not null;--> statement-breakpoint
+CREATE INDEX "trips_active_index" ON "trips" USING btree ("status","next_search_round_at") WHERE "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress');--> statement-breakpoint
 CREATE INDEX "trips_rider_history_index" ON "trips" USING btree ("rider_id","completed_at","id");--> statement-breakpoint
 CREATE INDEX "trips_driver_history_index" ON "trips" USING btree ("driver_id","completed_at","id");--> statement-breakpoint
 CREATE INDEX "trips_created_at_index" ON "trips" USING btree ("created_at");--> statement-breakpoint

@@ -1,6 +1,0 @@
-DROP INDEX "trips_search_round_index";--> statement-breakpoint
-DROP INDEX "trips_one_active_per_rider";--> statement-breakpoint
-DROP INDEX "trips_one_active_per_driver";--> statement-breakpoint
-CREATE INDEX "trips_active_index" ON "trips" USING btree ("status","next_search_round_at") WHERE "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress');--> statement-breakpoint
-CREATE UNIQUE INDEX "trips_one_active_per_rider" ON "trips" USING btree ((CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."rider_id" END)) WHERE (CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."rider_id" END) is not null;--> statement-breakpoint
-CREATE UNIQUE INDEX "trips_one_active_per_driver" ON "trips" USING btree ((CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."driver_id" END)) WHERE (CASE WHEN "trips"."status" IN ('searching', 'accepted', 'arrived', 'in_progress') THEN "trips"."driver_id" END) is not null;
