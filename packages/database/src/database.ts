@@ -1,16 +1,10 @@
 import { sql } from 'drizzle-orm';
 import { drizzle, type NodePgDatabase } from 'drizzle-orm/node-postgres';
-import type { PgPreparedQuery, PreparedQueryConfig } from 'drizzle-orm/pg-core';
 import pg from 'pg';
 import { DatabaseConnectionError, isDatabaseUnavailable } from './errors.ts';
 
 /** Runs queries, either on the pool or inside one transaction. */
 export type Executor = NodePgDatabase;
-
-export interface PreparableQuery<Result> {
-  execute(): Promise<Result>;
-  prepare(name: string): PgPreparedQuery<PreparedQueryConfig & { execute: Result }>;
-}
 
 const CONNECTION_TIMEOUT_MS = 3000;
 
@@ -88,16 +82,4 @@ export class Database {
     this.executorsByClient.set(client, executor);
     return executor;
   }
-}
-
-/** Returns a getter for a prepared statement, which is built once per executor. For frequent queries. */
-export function defineStatement<Statement>(
-  prepareStatement: (executor: Executor) => Statement,
-): (executor: Executor) => Statement {
-  const statementsByExecutor = new WeakMap<Executor, Statement>();
-  return (executor) => {
-    const statement = statementsByExecutor.get(executor) ?? prepareStatement(executor);
-    statementsByExecutor.set(executor, statement);
-    return statement;
-  };
 }

@@ -15,3 +15,4 @@ export * from './schema/settlements.ts';
 export * from './schema/sign-in.ts';
 export * from './schema/trips.ts';
 export * from './schema/users.ts';
+export * from './statements.ts';

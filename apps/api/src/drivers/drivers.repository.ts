@@ -1,4 +1,5 @@
 import {
+  defineStatement,
   driverLocations,
   driverProfiles,
   users,
@@ -7,7 +8,7 @@ import {
   type Executor,
   type UserRow,
 } from '@tipahiya/database';
-import { eq } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 
 type NewDriverProfile = typeof driverProfiles.$inferInsert;
 
@@ -30,16 +31,21 @@ export async function findDriverDetails(
   return details;
 }
 
+const getLockProfileStatement = defineStatement((executor) =>
+  executor
+    .select()
+    .from(driverProfiles)
+    .where(eq(driverProfiles.userId, sql.placeholder('driverId')))
+    .for('no key update')
+    .prepare('lock_driver_profile'),
+);
+
 /** Accepting a hail takes this lock too, so the driver gets no trip before `transaction` ends. */
 export async function lockDriverProfile(
   transaction: Executor,
   driverId: string,
 ): Promise<DriverProfileRow | undefined> {
-  const [profile] = await transaction
-    .select()
-    .from(driverProfiles)
-    .where(eq(driverProfiles.userId, driverId))
-    .for('no key update');
+  const [profile] = await getLockProfileStatement(transaction).execute({ driverId });
   return profile;
 }
 

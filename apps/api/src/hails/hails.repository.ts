@@ -20,6 +20,11 @@ export interface HailBatch {
   recipients: HailRecipient[];
 }
 
+export interface DriverHail {
+  hail: HailRow;
+  tripStatus: TripRow['status'];
+}
+
 export type TripHail = Pick<HailRow, 'driverId' | 'response' | 'expiresAt'>;
 export type ExpiredHail = Pick<HailRow, 'id' | 'tripId' | 'driverId'>;
 
@@ -40,8 +45,9 @@ export async function insertHails(
 
 const getDriverHailStatement = defineStatement((executor) =>
   executor
-    .select()
+    .select({ hail: hails, tripStatus: trips.status })
     .from(hails)
+    .innerJoin(trips, eq(trips.id, hails.tripId))
     .where(and(eq(hails.id, sql.placeholder('hailId')), eq(hails.driverId, sql.placeholder('driverId'))))
     .prepare('find_driver_hail'),
 );
@@ -50,9 +56,9 @@ export async function findDriverHail(
   executor: Executor,
   driverId: string,
   hailId: string,
-): Promise<HailRow | undefined> {
-  const [hail] = await getDriverHailStatement(executor).execute({ hailId, driverId });
-  return hail;
+): Promise<DriverHail | undefined> {
+  const [driverHail] = await getDriverHailStatement(executor).execute({ hailId, driverId });
+  return driverHail;
 }
 
 const getPendingHailsStatement = defineStatement((executor) =>

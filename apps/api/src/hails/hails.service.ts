@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { Database, type HailRow } from '@tipahiya/database';
+import { Database } from '@tipahiya/database';
 import { ApiError, type Hail } from '@tipahiya/shared';
 import { Batcher } from '../common/batcher.ts';
 import { Clock } from '../common/clock.ts';
 import { mapHail } from './hail.mapper.ts';
-import { findDriverHail, listPendingHails, markHailIgnored } from './hails.repository.ts';
+import { findDriverHail, listPendingHails, markHailIgnored, type DriverHail } from './hails.repository.ts';
 
 @Injectable()
 export class HailsService {
@@ -18,10 +18,10 @@ export class HailsService {
     private readonly clock: Clock,
   ) {}
 
-  async getDriverHail(driverId: string, hailId: string): Promise<HailRow> {
-    const hail = await findDriverHail(this.database.executor, driverId, hailId);
-    if (!hail) throw new ApiError('NOT_FOUND', `the driver has no hail ${hailId}`);
-    return hail;
+  async getDriverHail(driverId: string, hailId: string): Promise<DriverHail> {
+    const driverHail = await findDriverHail(this.database.executor, driverId, hailId);
+    if (!driverHail) throw new ApiError('NOT_FOUND', `the driver has no hail ${hailId}`);
+    return driverHail;
   }
 
   async listPendingHails(driverId: string): Promise<Hail[]> {
@@ -30,7 +30,7 @@ export class HailsService {
   }
 
   async ignoreHail(driverId: string, hailId: string): Promise<void> {
-    const hail = await this.getDriverHail(driverId, hailId);
+    const { hail } = await this.getDriverHail(driverId, hailId);
     await markHailIgnored(this.database.executor, hail.id);
   }
 

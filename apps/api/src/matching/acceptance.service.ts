@@ -60,8 +60,8 @@ export class AcceptanceService {
   ) {}
 
   async acceptHail(driverId: string, hailId: string): Promise<Trip> {
-    const hail = await this.hailsService.getDriverHail(driverId, hailId);
-    if (hail.response === 'accepted') return this.getAlreadyAssignedTrip(hail);
+    const { hail, tripStatus } = await this.hailsService.getDriverHail(driverId, hailId);
+    if (tripStatus !== 'searching') return this.getAlreadyAssignedTrip(hail);
 
     const now = this.clock.getCurrentTime();
     const assignment = await this.database.runTransaction((transaction) =>

@@ -14,8 +14,8 @@ import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { min } from 'date-fns/min';
 import { subMilliseconds } from 'date-fns/subMilliseconds';
 import { insertHails, type HailBatch, type TripHail } from '../hails/hails.repository.ts';
-import { updateTrip } from '../trips/trips.repository.ts';
 import { listNearbyDrivers, type NearbyDriver } from './nearby-drivers.repository.ts';
+import { updateSearchState } from './searches.repository.ts';
 
 export interface SearchRound {
   /** Locked by the transaction that runs the round. */
@@ -93,7 +93,7 @@ export async function runSearchRound(transaction: Executor, round: SearchRound):
   if (recipients.length > 0) await insertHails(transaction, batch);
 
   const hailedDriverIds = new Set([...previousHails, ...recipients].map((hail) => hail.driverId));
-  await updateTrip(transaction, trip.id, {
+  await updateSearchState(transaction, trip.id, {
     hailedDriverCount: hailedDriverIds.size,
     searchRadiusWidened,
     nextSearchRoundAt: calculateNextRoundTime(round),

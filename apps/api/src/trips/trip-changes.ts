@@ -12,9 +12,10 @@ import {
   type SendTripMessageRequest,
 } from '@tipahiya/shared';
 import { assertTransition } from './trip-assertions.ts';
+import type { CommandColumns } from './trips.repository.ts';
 
 /** The columns that a command changes. Null for a repeat of a command that has already taken effect. */
-export type TripChanges = Partial<TripRow> | null;
+export type TripChanges = Partial<CommandColumns> | null;
 
 export function planCancellation(trip: TripRow, actor: Role): TripChanges {
   if (trip.status === 'cancelled') return null;

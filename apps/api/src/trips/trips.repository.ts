@@ -1,6 +1,7 @@
 import {
   ACTIVE_TRIP_DRIVER_ID,
   ACTIVE_TRIP_RIDER_ID,
+  createPlaceholders,
   defineStatement,
   trips,
   type Executor,
@@ -53,16 +54,40 @@ export async function updateTrip(
     .where(eq(trips.id, tripId));
 }
 
+const COMMAND_COLUMN_NAMES = [
+  'status',
+  'cancelledBy',
+  'arrivedAt',
+  'startedAt',
+  'completedAt',
+  'fare',
+  'tip',
+  'actualDistanceKm',
+  'distanceSource',
+  'messages',
+] as const;
+
+/** The columns that a rider's or a driver's command can change. */
+export type CommandColumns = Pick<TripRow, (typeof COMMAND_COLUMN_NAMES)[number]>;
+
+const getUpdateUnchangedTripStatement = defineStatement((executor) =>
+  executor
+    .update(trips)
+    .set({ ...createPlaceholders(COMMAND_COLUMN_NAMES), version: NEXT_TRIP_VERSION })
+    .where(and(eq(trips.id, sql.placeholder('id')), eq(trips.version, sql.placeholder('version'))))
+    .prepare('update_unchanged_trip'),
+);
+
 /** Like updateTrip(), but needs no lock. Returns undefined when the stored trip has changed since `trip` was read. */
 export async function updateTripIfUnchanged(
   executor: Executor,
   trip: TripRow,
-  changes: Partial<TripRow>,
+  changes: Partial<CommandColumns>,
 ): Promise<TripRow | undefined> {
-  const [updatedTrip] = await executor
-    .update(trips)
-    .set({ ...changes, version: NEXT_TRIP_VERSION })
-    .where(and(eq(trips.id, trip.id), eq(trips.version, trip.version)))
-    .returning();
-  return updatedTrip;
+  const changedTrip = { ...trip, ...changes };
+  const { rowCount } = await getUpdateUnchangedTripStatement(executor).execute({
+    ...changedTrip,
+    messages: JSON.stringify(changedTrip.messages),
+  });
+  return rowCount === 1 ? { ...changedTrip, version: trip.version + 1 } : undefined;
 }

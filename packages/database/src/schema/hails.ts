@@ -3,7 +3,6 @@ import { sql } from 'drizzle-orm';
 import { doublePrecision, index, pgEnum, pgTable, timestamp, uuid } from 'drizzle-orm/pg-core';
 import { TIMESTAMP_OPTIONS } from './columns.ts';
 import { trips } from './trips.ts';
-import { users } from './users.ts';
 
 export const hailResponseEnum = pgEnum('hail_response', HAIL_RESPONSES);
 
@@ -16,9 +15,8 @@ export const hails = pgTable(
     tripId: uuid()
       .notNull()
       .references(() => trips.id),
-    driverId: uuid()
-      .notNull()
-      .references(() => users.id),
+    /** Has no foreign key, whose check would lock the row of every hailed driver. Users' rows are never deleted. */
+    driverId: uuid().notNull(),
     pickupDistanceKm: doublePrecision().notNull(),
     sentAt: timestamp(TIMESTAMP_OPTIONS).notNull(),
     expiresAt: timestamp(TIMESTAMP_OPTIONS).notNull(),

@@ -118,5 +118,4 @@ export const trips = pgTable(
   ],
 );
 export type TripRow = typeof trips.$inferSelect;
-export type NewTripRow = typeof trips.$inferInsert;
 export type RouteColumns = Pick<TripRow, keyof typeof routeColumns>;
