@@ -39,10 +39,18 @@ it('reports that a trip which the operator cancelled was not completed', async (
   expect(await app.screen.findByText('"Complete" was not saved')).toBeOnTheScreen();
 });
 
-it('closes a trip that the system cancelled without a fare', async () => {
+it('does not offer Complete after the operator cancels a trip in progress', async () => {
   const { app } = await launchDriverAtTripInProgress(server);
   await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+
   await server.advanceTime(MINUTE_MS);
+
+  await app.screen.findByText('Tipahiya cancelled the trip');
+  expect(app.screen.queryByRole('button', { name: 'Complete' })).not.toBeOnTheScreen();
+});
+
+it('closes a timed-out trip without a fare', async () => {
+  const { app } = await launchTimedOutTrip();
 
   await app.press('Close without a fare');
   await app.press('Yes, close');

@@ -23,6 +23,15 @@ it('offers the same search after the system cancels for a driver who stopped pin
   expect(app.screen.getByRole('button', { name: 'Search again' })).toBeEnabled();
 });
 
+it('does not report a lost driver after the operator cancels', async () => {
+  const { app } = await launchRiderAtAcceptedTrip(server);
+  await server.runSql("UPDATE trips SET status = 'cancelled', cancelled_by = 'system'");
+
+  await server.advanceTime(MINUTE_MS);
+
+  expect(await app.screen.findByText('You have nothing to pay.')).toBeOnTheScreen();
+});
+
 it("books again from the phone's position after the system cancels a trip in progress", async () => {
   const { app, driver, trip } = await launchRiderAtAcceptedTrip(server);
   const position = getPointNorthOf(PICKUP, 2);

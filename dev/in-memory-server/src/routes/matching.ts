@@ -32,6 +32,7 @@ function createTrip(store: Store, riderId: string, request: Api.CreateTripReques
     fare: null,
     tip: null,
     cancelledBy: null,
+    timedOut: false,
     acceptedAt: null,
     startedAt: null,
     completedAt: null,

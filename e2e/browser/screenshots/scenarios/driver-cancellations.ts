@@ -34,7 +34,7 @@ export async function captureDriverCancellations({ app, texts, server }: Scenari
   await app.pressButton(actions.arrive);
   await Promise.all([app.page.waitForResponse(/\/start$/), app.pressButton(actions.start)]);
   await server.runSql(
-    "UPDATE trips SET status = 'cancelled', cancelled_by = 'system' WHERE status = 'in_progress'",
+    "UPDATE trips SET status = 'cancelled', cancelled_by = 'system', timed_out = true WHERE status = 'in_progress'",
   );
   await server.clock.advanceTime(SECOND_MS);
   await app.saveScreenshot('system-cancelled', canStillComplete);

@@ -60,6 +60,9 @@ export const tripSchema = z
     tip: moneySchema.nullable(),
     status: z.enum(TRIP_STATUSES),
     cancelledBy: z.enum(TRIP_ACTORS).nullable(),
+    timedOut: z
+      .boolean()
+      .describe('True when the system cancelled the trip by a timeout, not for the operator'),
     createdAt: timestampSchema,
     acceptedAt: timestampSchema.nullable(),
     startedAt: timestampSchema.nullable(),

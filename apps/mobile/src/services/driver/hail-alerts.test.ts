@@ -87,6 +87,7 @@ it('announces a hail that came during a timed-out trip once the driver closes th
     version: 5,
     status: 'cancelled',
     cancelledBy: 'system',
+    timedOut: true,
     startedAt: '2026-01-01T10:00:00Z',
   };
   await session.emitEvent('trip_update', createTrip(timeout));

@@ -1,7 +1,12 @@
 import { applyTripProgress } from './trip-progress';
 
 const ACCEPTED = { status: 'accepted' };
-const TIMED_OUT = { status: 'cancelled', cancelledBy: 'system', startedAt: '2026-01-05T10:00:00Z' };
+const TIMED_OUT = {
+  status: 'cancelled',
+  cancelledBy: 'system',
+  timedOut: true,
+  startedAt: '2026-01-05T10:00:00Z',
+};
 
 it.each([
   ['an unsent step advances the trip', ACCEPTED, 'in_progress', 'in_progress'],

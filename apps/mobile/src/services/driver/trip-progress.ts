@@ -53,7 +53,7 @@ export function loadTripProgressStore(storage: KeyValueStorage): Promise<TripPro
 
 /** The server records the Complete of a trip that it timed out, and refuses it if the operator cancelled. */
 function canCompleteCancelledTrip(trip: Trip): boolean {
-  return trip.cancelledBy === 'system' && trip.startedAt !== null;
+  return trip.timedOut && trip.startedAt !== null;
 }
 
 /**

@@ -11,13 +11,12 @@ import { formatRatePerKm } from '@/lib/format';
 import { findRatePerKm, useTipRatesQuery } from '@/queries/pricing';
 import { SearchButton } from '../booking/search-button';
 
-function describeEnding(t: TFunction, { cancelledBy, acceptedAt }: Trip): { title: string; message: string } {
+function describeEnding(t: TFunction, { cancelledBy, timedOut }: Trip): { title: string; message: string } {
   if (cancelledBy === null)
     return { title: t('rider.ended.noDriver'), message: t('rider.ended.noDriverAdvice') };
-  const isDriverLost = cancelledBy === 'system' && acceptedAt !== null;
   return {
     title: t(`rider.ended.cancelledBy.${cancelledBy}`),
-    message: isDriverLost ? t('rider.ended.lostContact') : t('rider.ended.nothingToPay'),
+    message: timedOut ? t('rider.ended.lostContact') : t('rider.ended.nothingToPay'),
   };
 }
 
