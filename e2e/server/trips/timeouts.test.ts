@@ -69,7 +69,7 @@ it('records the Complete of a trip that timed out in progress', async () => {
 
   const completedTrip = await driver.completeTrip(trip.id, { fare: '120', track: [] });
 
-  expect(completedTrip).toMatchObject({ status: 'completed', cancelledBy: null, tip: '12' });
+  expect(completedTrip).toMatchObject({ status: 'completed', cancelledBy: null, timedOut: false, tip: '12' });
 });
 
 it('refuses the Complete of a trip that timed out before pickup', async () => {

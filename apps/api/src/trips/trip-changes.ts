@@ -57,6 +57,7 @@ export function planCompletion(trip: TripRow, request: CompleteTripRequest, now:
     status: 'completed',
     completedAt: now,
     cancelledBy: null,
+    timedOut: false,
     fare: request.fare,
     actualDistanceKm: distanceKm,
     distanceSource,

@@ -48,7 +48,7 @@ export function mapTrip(details: TripDetails, viewerId: string, now: Date): Trip
     tip: trip.tip,
     status: trip.status,
     cancelledBy: trip.cancelledBy,
-    timedOut: trip.status === 'cancelled' && trip.timedOut,
+    timedOut: trip.timedOut,
     createdAt: trip.createdAt.toISOString(),
     acceptedAt: trip.acceptedAt?.toISOString() ?? null,
     startedAt: trip.startedAt?.toISOString() ?? null,

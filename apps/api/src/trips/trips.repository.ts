@@ -57,6 +57,7 @@ export async function updateTrip(
 const COMMAND_COLUMN_NAMES = [
   'status',
   'cancelledBy',
+  'timedOut',
   'arrivedAt',
   'startedAt',
   'completedAt',
