@@ -1,4 +1,4 @@
-import { ApiError, findRouteErrorCode, type Coordinates, type Role, type User } from '@tipahiya/shared';
+import { ApiError, type Role, type User } from '@tipahiya/shared';
 import { z } from 'zod';
 
 export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Input {
@@ -10,11 +10,6 @@ export function parseInput<Input>(schema: z.ZodType<Input>, input: unknown): Inp
 export function assertRole(user: User, role: Role): void {
   if (user.role !== role)
     throw new ApiError('WRONG_ROLE', `role is ${user.role ?? 'not set'}, expected ${role}`);
-}
-
-export function assertRouteIsBookable({ pickup, drop }: Record<'pickup' | 'drop', Coordinates>): void {
-  const errorCode = findRouteErrorCode(pickup, drop);
-  if (errorCode) throw new ApiError(errorCode, 'the distance from pickup to drop is out of range');
 }
 
 export function convertToApiError(error: unknown): ApiError {

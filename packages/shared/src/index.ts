@@ -12,6 +12,7 @@ export * from './rules/estimates.ts';
 export * from './rules/matching.ts';
 export * from './rules/money.ts';
 export * from './rules/privacy.ts';
+export * from './rules/trip-request.ts';
 export * from './rules/trip-status.ts';
 export * from './schemas/auth.ts';
 export * from './schemas/common.ts';

@@ -2,12 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { Database, favouriteAddresses, favouriteRoutes, isUniqueViolation } from '@tipahiya/database';
 import {
   ApiError,
+  assertRouteIsBookable,
   MAX_FAVOURITE_COUNT,
   type CreateFavouriteAddressRequest,
   type CreateFavouriteRouteRequest,
 } from '@tipahiya/shared';
 import { mapNoteToColumn, mapRouteToColumns } from '../common/route-columns.ts';
-import { assertRouteIsBookable } from '../common/route-validation.ts';
 import { lockUser } from '../users/users.repository.ts';
 import { mapFavourite, mapLabelToColumns, type Favourite } from './favourite.mapper.ts';
 import {

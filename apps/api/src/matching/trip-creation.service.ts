@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { Database, type TripRow } from '@tipahiya/database';
+import { Database } from '@tipahiya/database';
 import {
   ApiError,
+  assertRouteIsBookable,
   calculateRouteDistanceKm,
+  isRepeatedTripRequest,
   isSameAmount,
   SEARCH_TIMEOUT_MS,
   type CreateTripRequest,
@@ -10,8 +12,7 @@ import {
 } from '@tipahiya/shared';
 import { addMilliseconds } from 'date-fns/addMilliseconds';
 import { Clock } from '../common/clock.ts';
-import { mapRouteToColumns } from '../common/route-columns.ts';
-import { assertRouteIsBookable } from '../common/route-validation.ts';
+import { mapRouteToColumns, mapRouteWithoutNotes } from '../common/route-columns.ts';
 import { HailPublisher } from '../hails/hail.publisher.ts';
 import { createTripNotFoundError } from '../trips/trip-assertions.ts';
 import { findTripDetails, getTripDetails } from '../trips/trip-details.repository.ts';
@@ -31,16 +32,6 @@ function buildTripRow(riderId: string, request: CreateTripRequest, now: Date): N
     createdAt: now,
     searchExpiresAt: addMilliseconds(now, SEARCH_TIMEOUT_MS),
   };
-}
-
-function isSameRequest(trip: TripRow, { mode, pickup, drop }: CreateTripRequest): boolean {
-  return (
-    trip.mode === mode &&
-    trip.pickupLat === pickup.lat &&
-    trip.pickupLng === pickup.lng &&
-    trip.dropLat === drop.lat &&
-    trip.dropLng === drop.lng
-  );
 }
 
 @Injectable()
@@ -87,7 +78,7 @@ export class TripCreationService {
         `cannot create trip ${request.id}: the rider has an active trip`,
       );
     if (details.trip.riderId !== riderId) throw createTripNotFoundError(request.id);
-    if (!isSameRequest(details.trip, request)) {
+    if (!isRepeatedTripRequest({ mode: details.trip.mode, ...mapRouteWithoutNotes(details.trip) }, request)) {
       throw new ApiError('TRIP_ID_IN_USE', `trip ${request.id} exists with another mode, pickup or drop`);
     }
     return mapTrip(details, riderId, this.clock.getCurrentTime());

@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto';
 import * as Api from '@tipahiya/shared';
 import type { z } from 'zod';
 import { requireRecord, type Store } from '../store.ts';
-import { assertRouteIsBookable } from '../validation.ts';
 import type { AddRoute } from './route-table.ts';
 
 type Favourite = Api.FavouriteAddress | Api.FavouriteRoute;
@@ -39,7 +38,7 @@ function addListRoutes(
 
   addRoute('post', path, 'rider', ({ user, parseBody }) => {
     const body = parseBody(creationSchema);
-    if ('pickup' in body) assertRouteIsBookable(body);
+    if ('pickup' in body) Api.assertRouteIsBookable(body.pickup, body.drop);
     return saveFavourite({ ...body, id: randomUUID(), riderId: user.id });
   });
 

@@ -3,7 +3,6 @@ import { mapHail, mapTrip } from '../mappers.ts';
 import { expireHails, listPendingHails, runSearchRound } from '../search.ts';
 import { requireRecord, type HailRecord, type Store, type TripRecord } from '../store.ts';
 import { notifyRider, recordPing, updateTrip } from '../trip-updates.ts';
-import { assertRouteIsBookable } from '../validation.ts';
 import type { AddRoute } from './route-table.ts';
 
 function createTrip(store: Store, riderId: string, request: Api.CreateTripRequest): void {
@@ -42,14 +41,6 @@ function createTrip(store: Store, riderId: string, request: Api.CreateTripReques
   runSearchRound(store, trip);
 }
 
-function isSameRequest(trip: TripRecord, { mode, pickup, drop }: Api.CreateTripRequest): boolean {
-  return (
-    trip.mode === mode &&
-    Api.calculateDistanceKm(trip.pickup, pickup) === 0 &&
-    Api.calculateDistanceKm(trip.drop, drop) === 0
-  );
-}
-
 function getOwnHail(store: Store, driverId: string, hailId: string): HailRecord {
   const hail = store.hails.get(hailId);
   return requireRecord(hail?.driverId === driverId ? hail : undefined, `hail ${hailId}`);
@@ -78,10 +69,10 @@ function acceptHail(store: Store, hail: HailRecord): void {
 export function addMatchingRoutes(addRoute: AddRoute, store: Store): void {
   addRoute('post', '/trips', 'rider', ({ user, parseBody }) => {
     const body = parseBody(Api.createTripRequestSchema);
-    assertRouteIsBookable(body);
+    Api.assertRouteIsBookable(body.pickup, body.drop);
     if (!store.trips.has(body.id)) createTrip(store, user.id, body);
     const trip = store.getOwnTrip(user.id, body.id);
-    if (isSameRequest(trip, body)) return mapTrip(store, trip, user.id);
+    if (Api.isRepeatedTripRequest(trip, body)) return mapTrip(store, trip, user.id);
     throw new Api.ApiError('TRIP_ID_IN_USE', `trip ${trip.id} exists with another mode, pickup or drop`);
   });
 
